@@ -1,0 +1,5 @@
+// Babel settings for Metro and Jest.
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};
