@@ -1,0 +1,34 @@
+// Reads QR codes from photos chosen in the system picker, which needs no library permission.
+import { scanFromURLAsync } from 'expo-camera';
+import { File } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+async function decodePhoto(uri) {
+  const barcodes = await scanFromURLAsync(uri, ['qr']);
+  // On Android `data` is a display value and `raw` the exact text. A binary code has neither.
+  return barcodes.map(({ raw, data }) => raw ?? data).filter(Boolean);
+}
+
+/** Resolves to one array of decoded texts per chosen photo, or to null on cancel. */
+async function pickCodes() {
+  const { canceled, assets } = await launchImageLibraryAsync({
+    mediaTypes: ['images'],
+    allowsMultipleSelection: true,
+    quality: 1,
+  });
+  if (canceled) return null;
+
+  try {
+    // Sequential, so that only one full-size bitmap is in memory at a time.
+    const textsByPhoto = [];
+    for (const { uri } of assets) textsByPhoto.push(await decodePhoto(uri));
+    return textsByPhoto;
+  } finally {
+    for (const { uri } of assets) {
+      const cachedCopy = new File(uri);
+      if (cachedCopy.exists) cachedCopy.delete();
+    }
+  }
+}
+
+export const photos = { pickCodes };
