@@ -3,10 +3,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-
-const EXPORT_DIRECTORY_NAME = 'Exports';
-// The first two are where expo-document-picker and expo-image-picker put their copies.
-const CACHE_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', EXPORT_DIRECTORY_NAME];
+import {
+  documentCacheDirectory,
+  exportCacheDirectory,
+  photoCacheDirectory,
+} from './cacheDirectories.js';
+import { deleteIfExists } from './deleteIfExists.js';
 
 /** Resolves to null on cancel. `readBytes` can be called once, since it removes the copy. */
 async function pickFile() {
@@ -27,7 +29,7 @@ async function pickFile() {
       try {
         return await file.bytes();
       } finally {
-        if (file.exists) file.delete();
+        deleteIfExists(file);
       }
     },
   };
@@ -38,26 +40,26 @@ async function pickFile() {
  * `clearCache`, because on Android the receiving app may read it after the sheet has closed.
  */
 async function shareFile(name, text) {
-  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-  directory.create({ idempotent: true, intermediates: true });
-  const file = new File(directory, name);
+  exportCacheDirectory.create({ idempotent: true, intermediates: true });
+  const file = new File(exportCacheDirectory, name);
   file.write(text);
   await shareAsync(file.uri);
 }
 
 // The iOS document picker copies into <app container>/tmp/<bundle identifier>-Inbox.
-function listInboxDirectories() {
+function listInboxFiles() {
   if (Platform.OS !== 'ios') return [];
   const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
   if (!temporaryDirectory.exists) return [];
-  return temporaryDirectory.list().filter((entry) => entry.name.endsWith('-Inbox'));
+  return temporaryDirectory
+    .list()
+    .filter((entry) => entry.name.endsWith('-Inbox'))
+    .flatMap((inbox) => inbox.list());
 }
 
 async function clearCache() {
-  const cacheDirectories = CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
-  for (const directory of [...cacheDirectories, ...listInboxDirectories()]) {
-    if (directory.exists) directory.delete();
-  }
+  const cacheDirectories = [documentCacheDirectory, photoCacheDirectory, exportCacheDirectory];
+  for (const entry of [...cacheDirectories, ...listInboxFiles()]) deleteIfExists(entry);
 }
 
 export const files = { pickFile, shareFile, clearCache };

@@ -1,7 +1,8 @@
 // Reads QR codes from photos chosen in the system picker, which needs no library permission.
 import { scanFromURLAsync } from 'expo-camera';
-import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { photoCacheDirectory } from './cacheDirectories.js';
+import { deleteIfExists } from './deleteIfExists.js';
 
 async function decodePhoto(uri) {
   const barcodes = await scanFromURLAsync(uri, ['qr']);
@@ -24,10 +25,8 @@ async function pickCodes() {
     for (const { uri } of assets) textsByPhoto.push(await decodePhoto(uri));
     return textsByPhoto;
   } finally {
-    for (const { uri } of assets) {
-      const cachedCopy = new File(uri);
-      if (cachedCopy.exists) cachedCopy.delete();
-    }
+    // Not deleted by URI: for an unknown media type, Android returns the URI of the user's original.
+    deleteIfExists(photoCacheDirectory);
   }
 }
 
