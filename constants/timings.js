@@ -14,3 +14,7 @@ export const SYSTEM_UI_GRACE_PERIOD_MS = 2 * MINUTE_MS;
 
 // Long computations yield to the event loop after this much uninterrupted work.
 export const TIME_SLICE_MS = 40;
+
+export const CLIPBOARD_SECONDS_OPTIONS = [10, 20, 30, 60, 120];
+export const PIN_PRACTICE_INTERVAL_MS = 14 * DAY_MS;
+export const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
