@@ -1,0 +1,82 @@
+// Reading, adding, changing and deleting accounts.
+import { SECOND_MS } from '../../constants/timings.js';
+import { AppError } from '../errors.js';
+import { matchesTarget } from '../hosts/savedHost.js';
+import { generateOtpCode } from '../otp/generate.js';
+import { getDuplicateKey } from './duplicates.js';
+import { sortByLastUse } from './listing.js';
+import { reviseAccount } from './revise.js';
+
+export function createAccounts({ vault, accountIndex, records, clock }) {
+  const { getState, subscribe, getAccount } = accountIndex;
+
+  function requireAccount(id) {
+    const account = getAccount(id);
+    if (!account) throw new AppError('accountNotFound');
+    return account;
+  }
+
+  function findMatches(target) {
+    return sortByLastUse(getState().accounts.filter((account) => matchesTarget(account, target)));
+  }
+
+  function findDuplicate(fields, exceptId) {
+    const key = getDuplicateKey(fields);
+    if (key === null) return undefined;
+    return getState().accounts.find(
+      (account) =>
+        account.login === fields.login &&
+        account.id !== exceptId &&
+        getDuplicateKey(account) === key,
+    );
+  }
+
+  async function saveAccount(buildAccount) {
+    const change = await vault.update(() => ({
+      putAccounts: [buildAccount()],
+      isContentChange: true,
+    }));
+    return change.putAccounts[0];
+  }
+
+  function createAccount(fields) {
+    return saveAccount(() => records.buildAccount(fields));
+  }
+
+  function updateAccount(id, changes) {
+    return saveAccount(() => reviseAccount(requireAccount(id), changes, records.getTimestamp()));
+  }
+
+  async function deleteAccount(id) {
+    await vault.update(() => ({
+      removeAccountIds: [requireAccount(id).id],
+      isContentChange: true,
+    }));
+  }
+
+  /** Returns the current code. A HOTP code is released only after the next counter is stored. */
+  async function takeOtpCode(id) {
+    let { otp } = requireAccount(id);
+    if (otp.type === 'hotp') {
+      await vault.update(() => {
+        const account = requireAccount(id);
+        otp = account.otp;
+        return { putAccounts: [{ ...account, otp: { ...otp, counter: otp.counter + 1 } }] };
+      });
+    }
+    return generateOtpCode(otp, Math.floor(clock.getWallTime() / SECOND_MS));
+  }
+
+  return {
+    getState,
+    subscribe,
+    getAccount,
+    requireAccount,
+    findMatches,
+    findDuplicate,
+    createAccount,
+    updateAccount,
+    deleteAccount,
+    takeOtpCode,
+  };
+}

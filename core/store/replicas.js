@@ -1,0 +1,51 @@
+// Reads, writes and repairs vault entries across the two key-value stores that each hold a copy.
+import { didSucceed } from '../async.js';
+import { isEntryKey } from './entryKeys.js';
+
+export function createReplicas(stores) {
+  /** Returns each store's entry keys, or null for a store that cannot be listed. */
+  function listKeysByStore() {
+    return Promise.all(
+      stores.map((store) =>
+        store.getKeys().then(
+          (keys) => keys.filter(isEntryKey),
+          () => null,
+        ),
+      ),
+    );
+  }
+
+  /** Returns each store's text: null where it is absent, undefined where the read failed. */
+  function readCopies(key) {
+    return Promise.all(stores.map((store) => store.get(key).catch(() => undefined)));
+  }
+
+  /**
+   * Returns `{ value, hasReadError }`. `value` comes from the first copy that `decode` accepts, and
+   * is null if there is none. That copy replaces any other that differs from it.
+   */
+  async function readAndRepair(key, decode) {
+    const copies = await readCopies(key);
+    for (const text of copies) {
+      const value = text ? decode(text) : null;
+      if (value === null) continue;
+      const outdatedStores = stores.filter((_, index) => copies[index] !== text);
+      await Promise.all(outdatedStores.map((store) => didSucceed(store.set(key, text))));
+      return { value, hasReadError: false };
+    }
+    return { value: null, hasReadError: copies.includes(undefined) };
+  }
+
+  /** Writes one store after the other, so that an interruption damages at most one copy. */
+  async function write(key, text) {
+    for (const store of stores) await store.set(key, text);
+  }
+
+  /** Resolves to whether the entry left every store. */
+  async function remove(key) {
+    const results = await Promise.all(stores.map((store) => didSucceed(store.remove(key))));
+    return results.every(Boolean);
+  }
+
+  return { listKeysByStore, readCopies, readAndRepair, write, remove };
+}
