@@ -1,0 +1,40 @@
+// Decides when time in the background locks the vault.
+import { MINUTE_MS, SYSTEM_UI_GRACE_PERIOD_MS } from '../../constants/timings.js';
+
+export function createAutoLock({ settings, clock, onLock }) {
+  let systemUiCount = 0;
+  let departure = null;
+
+  function recordDeparture() {
+    const settingMs = settings.getState().autoLockMinutes * MINUTE_MS;
+    const limitMs = Math.max(settingMs, systemUiCount > 0 ? SYSTEM_UI_GRACE_PERIOD_MS : 0);
+    departure = { limitMs, wallTime: clock.getWallTime(), monotonicTime: clock.getMonotonicTime() };
+    if (limitMs === 0) onLock();
+  }
+
+  // The monotonic clock can stop while the device sleeps, and the wall clock can be changed.
+  function checkTimeAway() {
+    const wallMs = clock.getWallTime() - departure.wallTime;
+    const monotonicMs = clock.getMonotonicTime() - departure.monotonicTime;
+    const hasExpired = wallMs < 0 || Math.max(wallMs, monotonicMs) >= departure.limitMs;
+    departure = null;
+    if (hasExpired) onLock();
+  }
+
+  function handleAppState(state) {
+    if (state === 'background' && !departure) recordDeparture();
+    if (state === 'active' && departure) checkTimeAway();
+  }
+
+  /** Wraps a picker, prompt or share sheet, which Android reports as the app leaving. */
+  async function runWithGracePeriod(showSystemUi) {
+    systemUiCount += 1;
+    try {
+      return await showSystemUi();
+    } finally {
+      systemUiCount -= 1;
+    }
+  }
+
+  return { handleAppState, runWithGracePeriod };
+}

@@ -1,0 +1,53 @@
+// Sends an account's credentials to the address of a sign-in code, and logs the outcome.
+import { didSucceed } from '../async.js';
+import { AppError } from '../errors.js';
+import { matchesTarget } from '../hosts/savedHost.js';
+import { parseTargetUrl } from '../hosts/targetUrl.js';
+
+// A success also activates a pending account: the reply to its registration may have been lost.
+function markSignedIn(account, target, timestamp) {
+  // The query is left out of the endpoint because it may identify one session.
+  const [endpoint] = target.url.split('?');
+  const signedIn = { ...account, status: 'active', lastUsedAt: timestamp };
+  signedIn.endpoint ??= endpoint;
+  delete signedIn.registration;
+  return signedIn;
+}
+
+export function createSignIn({ vault, accounts, records, siteRequests }) {
+  async function buildBody(sid, { id, login, password, otp }) {
+    const body = { sid, login, password };
+    if (otp) body.otp = await accounts.takeOtpCode(id);
+    return body;
+  }
+
+  function logOutcome(accountId, target, { result, httpStatus }) {
+    return vault.update(() => {
+      const account = accounts.requireAccount(accountId);
+      const event = records.buildEvent({ accountId, host: target.displayHost, result, httpStatus });
+      const putAccounts = result === 'ok' ? [markSignedIn(account, target, event.at)] : [];
+      return { addEvent: event, putAccounts };
+    });
+  }
+
+  async function sendAndLog({ code, accountId, httpConfirmed, ignoreOffline }) {
+    const target = parseTargetUrl(code.url);
+    const account = accounts.requireAccount(accountId);
+    if (!matchesTarget(account, target)) throw new AppError('hostMismatch');
+    siteRequests.assertHttpAllowed(target, httpConfirmed);
+
+    const outcome = await siteRequests.post(target, () => buildBody(code.sid, account), {
+      ignoreOffline,
+    });
+    return { ...outcome, isLogged: await didSucceed(logOutcome(accountId, target, outcome)) };
+  }
+
+  /** `request` is `{ code, accountId, httpConfirmed, ignoreOffline }`. Resolves to an outcome. */
+  function send(request) {
+    return siteRequests.runOncePerSession(request.code, () =>
+      vault.keepOpen(() => sendAndLog(request)),
+    );
+  }
+
+  return { getHttpPolicy: siteRequests.getHttpPolicy, send };
+}
