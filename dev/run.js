@@ -1,0 +1,84 @@
+// `npm run dev`: starts the demo server on PORT and the app's web build on APP_PORT, on loopback.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { drawCode } from './site/controls.js';
+import { startDemoServer } from './site/server.js';
+import { ACCOUNT_CODE } from './site/users.js';
+
+const POLL_INTERVAL_MS = 250;
+
+function exitWithError(message) {
+  console.error(message);
+  process.exit(1);
+}
+
+async function readFreePort(settingName, defaultPort) {
+  const port = Number(process.env[settingName] || defaultPort);
+  if (!Number.isInteger(port) || port < 1 || port > 65535) {
+    exitWithError(`${settingName} must be a port number from 1 to 65535.`);
+  }
+  const server = createServer().listen(port, '127.0.0.1');
+  await once(server, 'listening').catch((error) => {
+    const cause = error.code === 'EADDRINUSE' ? 'is in use' : `cannot be opened (${error.code})`;
+    exitWithError(
+      `Port ${port} ${cause}. Set ${settingName} to a free port: ${settingName}=${port + 1} npm run dev`,
+    );
+  });
+  await once(server.close(), 'close');
+  return port;
+}
+
+function startExpo(appPort, demoOrigin) {
+  const cliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const args = ['start', import.meta.dirname, '--web', '--localhost', '--port', String(appPort)];
+  return spawn(process.execPath, [cliPath, ...args], {
+    // Expo prints addresses of its own on stdout. Its errors go to stderr.
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: {
+      ...process.env,
+      BROWSER: 'none',
+      // Without all three, Expo contacts outside hosts and announces itself on the network.
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_PUBLIC_DEMO_ORIGIN: demoOrigin,
+    },
+  });
+}
+
+async function fetchWhenListening(url) {
+  for (;;) {
+    const response = await fetch(url).catch(() => null);
+    if (response) return response;
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
+
+// Metro builds on the first request. Making that request here means the page opens with a ready app.
+async function waitForBundle(appOrigin) {
+  const html = await (await fetchWhenListening(appOrigin)).text();
+  const [, bundlePath] = html.match(/<script src="([^"]+)"/);
+  const response = await fetchWhenListening(new URL(bundlePath, appOrigin));
+  if (!response.ok) exitWithError(`The app failed to build:\n${(await response.json()).message}`);
+  await response.body.cancel();
+}
+
+const port = await readFreePort('PORT', 4000);
+const appPort = await readFreePort('APP_PORT', 8081);
+if (port === appPort) exitWithError('PORT and APP_PORT must be different ports.');
+
+const demoServer = await startDemoServer({ port, appPort });
+demoServer.setSwitches({ cameraImage: await drawCode(ACCOUNT_CODE) });
+
+const expo = startExpo(appPort, demoServer.origin);
+process.on('exit', () => expo.kill());
+process.on('SIGINT', () => expo.kill());
+process.on('SIGTERM', () => expo.kill());
+expo.on('exit', (exitCode) => process.exit(exitCode ?? 0));
+
+console.log('Building the app. The first build takes about a minute.');
+await waitForBundle(`http://127.0.0.1:${appPort}`);
+console.log(`\nOpen ${demoServer.origin}\n\nCtrl-C stops everything.`);

@@ -1,0 +1,61 @@
+// The `test` that browser tests import: a demo server per test, the app driver and the guards.
+import { test as base, expect } from '@playwright/test';
+import { startDemoServer } from '../../../dev/site/server.js';
+import { AppDriver } from './AppDriver.js';
+import { expectAccessible, watchContext } from './guards.js';
+import { APP_PORT } from './ports.js';
+
+export { expect, expectAccessible };
+
+export const test = base.extend({
+  // One running clock for the browser and the site, which a test can move forward.
+  async clock({ context }, provide) {
+    let offsetMs = 0;
+    await context.clock.install();
+    await provide({
+      getTime: () => Date.now() + offsetMs,
+      async advance(durationMs) {
+        offsetMs += durationMs;
+        await context.clock.fastForward(durationMs);
+      },
+    });
+  },
+
+  // This test's own demo server. Call site.allowFailures() before a post that is meant to fail.
+  site: [
+    async ({ context, clock }, provide) => {
+      const server = await startDemoServer({ port: 0, appPort: APP_PORT, getTime: clock.getTime });
+      await context.addInitScript((origin) => (globalThis.demoOrigin = origin), server.origin);
+      const findings = watchContext(context);
+      let areFailuresAllowed = false;
+
+      await provide({ ...server, allowFailures: () => (areFailuresAllowed = true) });
+
+      // Asserted first, because closing the server breaks the app's event stream.
+      expect.soft(findings.consoleErrors, 'console errors').toEqual([]);
+      expect.soft(findings.outsideRequests, 'requests outside loopback').toEqual([]);
+      if (!areFailuresAllowed) expect.soft(findings.siteFailures, 'failed posts').toEqual([]);
+      await server.close();
+    },
+    { auto: true },
+  ],
+
+  async page({ page }, provide, testInfo) {
+    await provide(page);
+    if (testInfo.status === 'passed') await expectAccessible(page);
+  },
+
+  // The app alone, freshly installed.
+  async app({ page, site, clock }, provide) {
+    await page.goto('/');
+    await provide(new AppDriver({ frame: page.mainFrame(), site, clock }));
+  },
+
+  // The app in the demo page's phone frame, freshly installed. `page` is then the demo page.
+  async framedApp({ page, site, clock }, provide) {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await page.goto(site.origin);
+    const [frame] = page.mainFrame().childFrames();
+    await provide(new AppDriver({ frame, site, clock }));
+  },
+});
