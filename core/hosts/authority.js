@@ -6,6 +6,7 @@ const MAX_PORT = 65_535;
 const MAX_HOST_LENGTH = 253;
 const AUTHORITY_PATTERN = /^(\[[\da-f:.]+\]|[^:[]+)(?::(\d{1,5}))?$/i;
 const NON_ASCII_PATTERN = /[^ -~]/;
+const PUNYCODE_LABEL_PATTERN = /(?:^|\.)xn--/i;
 const DOMAIN_PATTERN = /^[a-z\d_-]{1,63}(?:\.[a-z\d_-]{1,63})*\.?$/;
 const UNICODE_DOMAIN_PATTERN = /^[\p{Letter}\p{Mark}\p{Number}._-]+$/u;
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/u;
@@ -47,6 +48,7 @@ function encodeInternationalDomain(domain) {
     decoded !== null &&
     UNICODE_DOMAIN_PATTERN.test(decoded) &&
     !INVISIBLE_PATTERN.test(decoded) &&
+    !PUNYCODE_LABEL_PATTERN.test(decoded) &&
     punycode.toASCII(foldUnicodeDomain(decoded)) === encoded;
   return isValid ? encoded : null;
 }
@@ -54,9 +56,8 @@ function encodeInternationalDomain(domain) {
 function normalizeHost(text) {
   if (text.length > MAX_HOST_LENGTH) return null;
   if (text.startsWith('[')) return normalizeIpv6Address(text);
-  const lowerCaseText = text.toLowerCase();
-  const isInternational = NON_ASCII_PATTERN.test(text) || lowerCaseText.includes('xn--');
-  const host = isInternational ? encodeInternationalDomain(text) : lowerCaseText;
+  const isInternational = NON_ASCII_PATTERN.test(text) || PUNYCODE_LABEL_PATTERN.test(text);
+  const host = isInternational ? encodeInternationalDomain(text) : text.toLowerCase();
   if (host === null || !DOMAIN_PATTERN.test(host)) return null;
   // Parsers disagree on octal, hexadecimal and shortened IPv4 addresses such as 010.0x1.1.
   return NUMERIC_SUFFIX_PATTERN.test(host) && !isIpv4Address(host) ? null : host;
