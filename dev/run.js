@@ -15,19 +15,27 @@ function exitWithError(message) {
   process.exit(1);
 }
 
+async function isPortInUse(port, address) {
+  const server = createServer().listen(port, address);
+  try {
+    await once(server, 'listening');
+    await once(server.close(), 'close');
+    return false;
+  } catch (error) {
+    return error.code === 'EADDRINUSE';
+  }
+}
+
 async function readFreePort(settingName, defaultPort) {
   const port = Number(process.env[settingName] || defaultPort);
   if (!Number.isInteger(port) || port < 1 || port > 65535) {
     exitWithError(`${settingName} must be a port number from 1 to 65535.`);
   }
-  const server = createServer().listen(port, '127.0.0.1');
-  await once(server, 'listening').catch((error) => {
-    const cause = error.code === 'EADDRINUSE' ? 'is in use' : `cannot be opened (${error.code})`;
-    exitWithError(
-      `Port ${port} ${cause}. Set ${settingName} to a free port: ${settingName}=${port + 1} npm run dev`,
-    );
-  });
-  await once(server.close(), 'close');
+  // A browser may resolve localhost to either address.
+  if ((await isPortInUse(port, '127.0.0.1')) || (await isPortInUse(port, '::1'))) {
+    const example = `${settingName}=${port + 1} npm run dev`;
+    exitWithError(`Port ${port} is in use. Set ${settingName} to a free port: ${example}`);
+  }
   return port;
 }
 
@@ -44,6 +52,8 @@ function startExpo(appPort, demoOrigin) {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Headless mode otherwise prints a warning that it skipped this local check.
+      EXPO_NO_WEB_SETUP: '0',
       EXPO_PUBLIC_DEMO_ORIGIN: demoOrigin,
     },
   });

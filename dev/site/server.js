@@ -24,15 +24,14 @@ function allowLoopbackOrigins(request, response, next) {
   else next();
 }
 
-// port 0 takes any free port. siteUrl is the address that the site's codes carry.
-export async function startDemoServer({
-  port,
-  appPort,
-  siteUrl = `https://${DEMO_HOST}`,
-  getTime = Date.now,
-}) {
+// port 0 takes any free port.
+export async function startDemoServer({ port, appPort, getTime = Date.now }) {
   const controls = createControls();
-  const site = createExampleSite({ siteUrl, getSwitches: controls.getSwitches, getTime });
+  const site = createExampleSite({
+    siteUrl: `https://${DEMO_HOST}`,
+    getSwitches: controls.getSwitches,
+    getTime,
+  });
 
   const app = express();
   app.use(allowLoopbackOrigins);

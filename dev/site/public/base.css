@@ -127,3 +127,10 @@ input[role='switch']:checked {
   background-color: var(--accent);
   background-position: right;
 }
+
+textarea {
+  word-break: break-all;
+}
+::placeholder {
+  color: var(--secondary-text);
+}

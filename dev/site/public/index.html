@@ -52,7 +52,7 @@
               <div>
                 <h3>Sign in with Scanlatch</h3>
                 <p>The code renews every two minutes.</p>
-                <p><a>Open it in the app on this phone</a></p>
+                <p class="same-phone-link"><a>Open it in the app on this phone</a></p>
                 <output></output>
                 <label class="camera-choice"
                   ><input type="radio" name="camera" value="scan" />Point the camera at the sign-in
@@ -84,7 +84,7 @@
                     maxlength="100"
                     autocomplete="off"
                 /></label>
-                <p><a>Open it in the app on this phone</a></p>
+                <p class="same-phone-link"><a>Open it in the app on this phone</a></p>
                 <output></output>
                 <label class="camera-choice"
                   ><input type="radio" name="camera" value="register" />Point the camera at the
@@ -127,7 +127,7 @@
         <label
           >Text to show as a code<textarea
             id="code-text"
-            rows="2"
+            rows="4"
             spellcheck="false"
             placeholder="qrauth:signin?url=https://example.test/auth&amp;sid=s1"
           ></textarea>

@@ -200,3 +200,10 @@ aside .code {
   margin-top: 10px;
   color: var(--danger);
 }
+
+/* A qrauth: link opens only on a phone that has the app. */
+@media not (pointer: coarse) {
+  .same-phone-link {
+    display: none;
+  }
+}

@@ -40,7 +40,7 @@ export function watchContext(context) {
   return findings;
 }
 
-async function findViolations(page) {
+export async function findViolations(page) {
   // Legacy mode runs axe in the page itself. The default opens a second page for every scan.
   const builder = new AxeBuilder({ page }).setLegacyMode(page.frames().length === 1);
   const { violations } = await builder.options({ resultTypes: ['violations'] }).analyze();
