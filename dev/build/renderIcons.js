@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
-import which from 'which';
+import { getLaunchOptions } from '../../test/browser/support/chromium.js';
 
 const ASSETS_DIRECTORY = path.resolve(import.meta.dirname, '../../assets');
 const NAVY = '#0A2A5E';
@@ -28,9 +28,7 @@ const IMAGES = [
 ];
 
 const markSvg = await readFile(path.join(ASSETS_DIRECTORY, 'mark.svg'), 'utf8');
-const browser = await chromium.launch({
-  executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium'),
-});
+const browser = await chromium.launch(getLaunchOptions());
 try {
   for (const { fileName, size, markScale, style = '' } of IMAGES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
