@@ -24,3 +24,6 @@ export const MAX_PIN_LENGTH = 8;
 export const PIN_FAILURES_BEFORE_LOCKOUT = 5;
 export const MIN_PIN_ITERATIONS = 2000;
 export const MAX_PIN_ITERATIONS = 210_000;
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 64;

@@ -18,3 +18,6 @@ export const TIME_SLICE_MS = 40;
 export const CLIPBOARD_SECONDS_OPTIONS = [10, 20, 30, 60, 120];
 export const PIN_PRACTICE_INTERVAL_MS = 14 * DAY_MS;
 export const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
+
+export const TOAST_DURATION_MS = 4 * SECOND_MS;
+export const NEXT_CODE_PREVIEW_SECONDS = 7;

@@ -5,6 +5,7 @@ import { didSucceed } from './async.js';
 import { createClipboard } from './clipboard/clipboard.js';
 import { createInbox } from './codes/inbox.js';
 import { createEvents } from './events/events.js';
+import { createGenerator } from './generator/generator.js';
 import { createLock } from './lock/lock.js';
 import { createRecordFactory } from './recordFactory.js';
 import { createSettings } from './settings/settings.js';
@@ -12,6 +13,7 @@ import { createSignIn } from './signin/signIn.js';
 import { createSiteRequests } from './signin/siteRequests.js';
 import { createReplicas } from './store/replicas.js';
 import { createVault } from './store/vault.js';
+import { createTicker } from './ticker.js';
 
 export function createCore(services) {
   const { random, clock } = services;
@@ -31,7 +33,8 @@ export function createCore(services) {
       lock.handleAppState(state);
       if (state === 'active') clipboard.resumePendingClear();
     });
-    await Promise.all([didSucceed(services.screenPrivacy.enable()), lock.initialize()]);
+    didSucceed(services.screenPrivacy.enable());
+    await lock.initialize();
     clipboard.resumePendingClear();
   }
 
@@ -43,6 +46,8 @@ export function createCore(services) {
     accounts,
     clipboard,
     inbox: createInbox(),
+    ticker: createTicker({ lock, clock }),
+    generator: createGenerator(random),
     events: createEvents({ vault }),
     signIn: createSignIn({ vault, accounts, records, siteRequests }),
   };

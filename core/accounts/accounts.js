@@ -1,11 +1,11 @@
 // Reading, adding, changing and deleting accounts.
 import { SECOND_MS } from '../../constants/timings.js';
 import { AppError } from '../errors.js';
-import { matchesTarget } from '../hosts/savedHost.js';
 import { generateOtpCode } from '../otp/generate.js';
 import { getDuplicateKey } from './duplicates.js';
-import { sortByLastUse } from './listing.js';
 import { reviseAccount } from './revise.js';
+import { combineFields } from './combine.js';
+import { isCodeOnly, isPasswordOnly } from './twins.js';
 
 export function createAccounts({ vault, accountIndex, records, clock }) {
   const { getState, subscribe, getAccount } = accountIndex;
@@ -16,18 +16,11 @@ export function createAccounts({ vault, accountIndex, records, clock }) {
     return account;
   }
 
-  function findMatches(target) {
-    return sortByLastUse(getState().accounts.filter((account) => matchesTarget(account, target)));
-  }
-
-  function findDuplicate(fields, exceptId) {
+  function findDuplicate(fields) {
     const key = getDuplicateKey(fields);
     if (key === null) return undefined;
     return getState().accounts.find(
-      (account) =>
-        account.login === fields.login &&
-        account.id !== exceptId &&
-        getDuplicateKey(account) === key,
+      (account) => account.login === fields.login && getDuplicateKey(account) === key,
     );
   }
 
@@ -54,6 +47,20 @@ export function createAccounts({ vault, accountIndex, records, clock }) {
     }));
   }
 
+  /** Moves a code-only account into its password twin, in one commit. */
+  async function combineAccounts(passwordAccountId, codeAccountId) {
+    await vault.update(() => {
+      const [twin, codeAccount] = [passwordAccountId, codeAccountId].map(requireAccount);
+      if (!isPasswordOnly(twin) || !isCodeOnly(codeAccount)) throw new AppError('cannotCombine');
+      const changes = combineFields(twin, codeAccount);
+      return {
+        putAccounts: [reviseAccount(twin, changes, records.getTimestamp())],
+        removeAccountIds: [codeAccountId],
+        isContentChange: true,
+      };
+    });
+  }
+
   /** Returns the current code. A HOTP code is released only after the next counter is stored. */
   async function takeOtpCode(id) {
     let { otp } = requireAccount(id);
@@ -72,11 +79,11 @@ export function createAccounts({ vault, accountIndex, records, clock }) {
     subscribe,
     getAccount,
     requireAccount,
-    findMatches,
     findDuplicate,
     createAccount,
     updateAccount,
     deleteAccount,
+    combineAccounts,
     takeOtpCode,
   };
 }

@@ -31,7 +31,7 @@ function splitLines(text) {
   return text.split(/[\r\n]/).filter(hasText);
 }
 
-function hasOtpUri(values) {
+export function hasOtpUri(values) {
   return values.otpSecret.includes('://');
 }
 
@@ -148,6 +148,17 @@ function getHostValue({ host = '', loginUrl }) {
   return isUrlOfHost ? loginUrl : host;
 }
 
+export function getOtpFormValues(otp) {
+  return {
+    otpSecret: otp.secret,
+    otpType: otp.type,
+    otpDigits: String(otp.digits),
+    otpPeriod: String(otp.period),
+    otpAlgorithm: otp.algorithm,
+    otpCounter: String(otp.counter),
+  };
+}
+
 /**
  * Returns the form's values for an account, prefilled fields, or nothing (an empty form).
  * `initialOtpCounter` has no input: it is passed back unchanged, to detect an edited counter.
@@ -163,12 +174,7 @@ export function getFormValues(source) {
     notes: account.notes ?? '',
     group: account.group ?? '',
     otherHosts: (account.otherHosts ?? []).join('\n'),
-    otpSecret: otp.secret,
-    otpType: otp.type,
-    otpDigits: String(otp.digits),
-    otpPeriod: String(otp.period),
-    otpAlgorithm: otp.algorithm,
-    otpCounter: String(otp.counter),
+    ...getOtpFormValues(otp),
     initialOtpCounter: String(otp.counter),
   };
 }

@@ -1,10 +1,16 @@
 // Ordering and grouping of the account list. The input is in title order.
+import { matchesTarget } from '../hosts/savedHost.js';
 
 /** Accounts that were never used keep their order, after the others. */
-export function sortByLastUse(accounts) {
+function sortByLastUse(accounts) {
   const used = accounts.filter((account) => account.lastUsedAt);
   used.sort((left, right) => (left.lastUsedAt < right.lastUsedAt ? 1 : -1));
   return used.concat(accounts.filter((account) => !account.lastUsedAt));
+}
+
+/** Returns the accounts that may sign in at `target`, the most recently used first. */
+export function findMatches(accounts, target) {
+  return sortByLastUse(accounts.filter((account) => matchesTarget(account, target)));
 }
 
 /** Puts favourites first. `sortOrder` is 'name' or 'lastUsed'. */

@@ -1,20 +1,32 @@
-// Holds scanned codes in memory, so that routes carry only an id.
+// Holds scanned codes in memory while screens use them, so that routes carry only an id.
 import { parseScannedCode } from './parse.js';
 
 export function createInbox() {
-  const scansById = new Map();
+  const holds = new Set();
+  let unclaimedScan = null;
   let lastId = 0;
 
-  /** `source` is 'camera', 'photo', 'paste' or 'link'. An unknown code is returned but not kept. */
+  /** `source` is 'camera', 'photo', 'paste' or 'link'. Returns `{ id, code, source }`. */
   function submit(text, source) {
     lastId += 1;
-    const scan = { id: String(lastId), code: parseScannedCode(text), source };
-    if (scan.code.kind !== 'unknown') scansById.set(scan.id, scan);
-    return scan;
+    unclaimedScan = { id: String(lastId), code: parseScannedCode(text), source };
+    return unclaimedScan;
   }
 
-  const getScan = (id) => scansById.get(id);
-  const discard = (id) => scansById.delete(id);
+  function getScan(id) {
+    const heldScans = [...holds].map((hold) => hold.scan);
+    return [unclaimedScan, ...heldScans].find((scan) => scan && scan.id === id);
+  }
 
-  return { submit, getScan, discard };
+  /** Keeps `scan` available until the returned function is called. */
+  function retainScan(scan) {
+    const hold = { scan };
+    holds.add(hold);
+    if (scan === unclaimedScan) unclaimedScan = null;
+    return () => {
+      holds.delete(hold);
+    };
+  }
+
+  return { submit, getScan, retainScan };
 }

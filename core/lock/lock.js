@@ -12,7 +12,10 @@ import { assertValidPin } from './pinRecord.js';
 
 export function createLock({ services, settings, replicas, vault }) {
   const { fileStorage, biometrics, clock } = services;
-  const { getState, setState, subscribe } = createObservable({ status: 'starting' });
+  const { getState, setState, subscribe } = createObservable({
+    status: 'starting',
+    isInBackground: false,
+  });
   const attempts = createAttempts({ settings, fileStorage, clock });
   const autoLock = createAutoLock({ settings, clock, onLock: lockNow });
   const { runWithGracePeriod } = autoLock;
@@ -109,7 +112,10 @@ export function createLock({ services, settings, replicas, vault }) {
   }
 
   /** The keys go first, so an interrupted erase leaves nothing that can be decrypted. */
-  async function eraseVault() {
+  async function eraseVault(promptText) {
+    if (!(await runWithGracePeriod(() => biometrics.confirmDeviceOwner(promptText)))) {
+      throw new AppError('ownerNotConfirmed');
+    }
     lockNow();
     await vault.close();
     try {
@@ -125,6 +131,7 @@ export function createLock({ services, settings, replicas, vault }) {
 
   function handleAppState(state) {
     autoLock.handleAppState(state);
+    if (state !== 'inactive') setState({ isInBackground: state === 'background' });
     if (state === 'background') queue.runExclusive(attempts.clearServedLockout);
   }
 

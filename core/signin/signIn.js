@@ -21,13 +21,15 @@ export function createSignIn({ vault, accounts, records, siteRequests }) {
     return body;
   }
 
-  function logOutcome(accountId, target, { result, httpStatus }) {
-    return vault.update(() => {
+  async function logOutcome(accountId, target, outcome) {
+    const { result, httpStatus } = outcome;
+    const update = vault.update(() => {
       const account = accounts.requireAccount(accountId);
       const event = records.buildEvent({ accountId, host: target.displayHost, result, httpStatus });
       const putAccounts = result === 'ok' ? [markSignedIn(account, target, event.at)] : [];
       return { addEvent: event, putAccounts };
     });
+    return { ...outcome, isLogged: await didSucceed(update) };
   }
 
   async function sendAndLog({ code, accountId, httpConfirmed, ignoreOffline }) {
@@ -39,7 +41,7 @@ export function createSignIn({ vault, accounts, records, siteRequests }) {
     const outcome = await siteRequests.post(target, () => buildBody(code.sid, account), {
       ignoreOffline,
     });
-    return { ...outcome, isLogged: await didSucceed(logOutcome(accountId, target, outcome)) };
+    return logOutcome(accountId, target, outcome);
   }
 
   /** `request` is `{ code, accountId, httpConfirmed, ignoreOffline }`. Resolves to an outcome. */
@@ -49,5 +51,11 @@ export function createSignIn({ vault, accounts, records, siteRequests }) {
     );
   }
 
-  return { getHttpPolicy: siteRequests.getHttpPolicy, send };
+  /** Sends nothing. Resolves to the logged offline outcome, or to null when there is a connection. */
+  async function checkOffline({ code, accountId }) {
+    const outcome = await siteRequests.detectOffline();
+    return outcome && logOutcome(accountId, parseTargetUrl(code.url), outcome);
+  }
+
+  return { getHttpPolicy: siteRequests.getHttpPolicy, checkOffline, send };
 }

@@ -17,11 +17,16 @@ export function createSiteRequests({ services, settings }) {
     if (policy === 'needsConfirmation' && !httpConfirmed) throw new AppError('httpUnconfirmed');
   }
 
+  /** Resolves to the offline outcome, or to null when the phone may have a connection. */
+  async function detectOffline() {
+    const isConnected = await network.isConnected().catch(() => true);
+    return isConnected ? null : createOutcome('offline_shown', 'offline');
+  }
+
   /** Resolves to an outcome. `buildBody` is not called when nothing is tried. */
   async function post(target, buildBody, { ignoreOffline }) {
-    if (!ignoreOffline && !(await network.isConnected().catch(() => true))) {
-      return createOutcome('offline_shown', 'offline');
-    }
+    const offlineOutcome = ignoreOffline ? null : await detectOffline();
+    if (offlineOutcome) return offlineOutcome;
     const body = await buildBody();
     try {
       return classifyResponse(await siteClient.post(target.url, body), clock.getWallTime());
@@ -42,5 +47,5 @@ export function createSiteRequests({ services, settings }) {
     return requestsInFlight.get(key);
   }
 
-  return { getHttpPolicy, assertHttpAllowed, post, runOncePerSession };
+  return { getHttpPolicy, assertHttpAllowed, detectOffline, post, runOncePerSession };
 }

@@ -20,6 +20,7 @@ function createFakeClipboard() {
     async setText(text) {
       clipboard.text = text;
     },
+    getText: async () => clipboard.text,
     clear: () => clipboard.setText(''),
   };
   return clipboard;

@@ -1,0 +1,62 @@
+// Joins two records of one account, such as a password and its separately stored OTP key.
+import { MAX_PREVIOUS_PASSWORDS } from '../../constants/limits.js';
+
+const OTP_IDENTITY_FIELDS = ['type', 'secret', 'digits', 'period', 'algorithm'];
+
+/** The HOTP counter is not part of a key's identity. */
+export function isSameOtp(first, second) {
+  if (!first || !second) return !first && !second;
+  return OTP_IDENTITY_FIELDS.every((field) => first[field] === second[field]);
+}
+
+/** Returns `preferred` or else `other`, with the higher counter when they are the same key. */
+export function mergeOtp(preferred, other) {
+  if (!preferred || !isSameOtp(preferred, other)) return preferred ?? other ?? null;
+  return { ...preferred, counter: Math.max(preferred.counter, other.counter) };
+}
+
+function mergeNotes(first, second) {
+  if (first.includes(second)) return first;
+  return second.includes(first) ? second : `${first}\n\n${second}`;
+}
+
+function mergeLists(first = [], second = [], getKey = (item) => item) {
+  const keys = new Set(first.map(getKey));
+  const items = [...first, ...second.filter((item) => !keys.has(getKey(item)))];
+  return items.length > 0 ? items : undefined;
+}
+
+/**
+ * Returns the fields of `primary`, filled in from `secondary`. Where both have a password or an OTP
+ * key, that of `primary` wins, so the caller must have asked the user.
+ */
+export function combineFields(primary, secondary) {
+  const { host, loginUrl } = primary.host ? primary : secondary;
+  const previousPasswords = mergeLists(
+    primary.previousPasswords,
+    secondary.previousPasswords,
+    (entry) => entry.password,
+  );
+  return {
+    title: primary.title || secondary.title,
+    host,
+    loginUrl: loginUrl ?? (host === secondary.host ? secondary.loginUrl : null),
+    login: primary.login || secondary.login,
+    password: primary.password || secondary.password,
+    notes: mergeNotes(primary.notes, secondary.notes),
+    otp: mergeOtp(primary.otp, secondary.otp),
+    group: primary.group || secondary.group,
+    favourite: primary.favourite || secondary.favourite,
+    otherHosts: mergeLists(primary.otherHosts, secondary.otherHosts),
+    previousPasswords: previousPasswords?.slice(0, MAX_PREVIOUS_PASSWORDS),
+  };
+}
+
+/** Returns the changes that give `account` the secrets of `fields`, and fill in what it lacks. */
+export function getSecretUpdate(account, fields) {
+  return {
+    ...combineFields(account, fields),
+    password: fields.password || account.password,
+    otp: mergeOtp(fields.otp, account.otp),
+  };
+}
