@@ -1,0 +1,35 @@
+// English wording of the errors of the vault, the lock and requests.
+export default {
+  unexpected: 'Something went wrong. Try again.',
+  saveFailed: 'That couldn’t be saved. Free up some space on the phone and try again.',
+  storageUnavailable: 'The phone’s storage didn’t answer. Restart the app and try again.',
+  newerFormat: 'A newer version of Scanlatch saved this vault. Update the app to change it.',
+  vaultLocked: 'The vault was locked in the meantime. Try again.',
+  accountNotFound: 'This account is no longer in the vault.',
+  cannotCombine: 'Both accounts have a password or a two-factor key, so they can’t be combined.',
+  tooManyAccounts: 'A vault holds up to {{limit, number}} accounts. Delete some to make room.',
+  vaultTooLarge: 'A vault holds up to {{megabytes}} MB. Delete accounts or shorten long notes.',
+  fieldTooLong: '“{{field}}” is longer than {{limit, number}} characters.',
+  invalidAccount: '“{{field}}” has a value that can’t be saved.',
+
+  invalidPin: 'A PIN has {{min}} to {{max}} digits.',
+  pinMismatch: 'The two PINs were different. Choose your PIN again.',
+  wrongPin_one: 'Wrong PIN. {{count}} more try before a pause.',
+  wrongPin_other: 'Wrong PIN. {{count}} more tries before a pause.',
+  lockedOut: 'Too many wrong PINs. Try again in {{seconds}} seconds.',
+  keystoreFailed: 'The phone’s secure storage didn’t take the change. Try again.',
+  biometricCancelled: 'Your fingerprint wasn’t confirmed.',
+  biometricChanged:
+    'This phone’s fingerprints have changed, so fingerprint unlock is off. Use your PIN.',
+  ownerNotConfirmed: 'The phone’s own lock wasn’t confirmed, so nothing was erased.',
+
+  httpRefused:
+    'It uses HTTP, so anyone on the network could read your password. Nothing is sent unless you turn on “Allow HTTP sites” in Settings.',
+  httpUnconfirmed: 'Sending over HTTP needs your confirmation each time.',
+  hostMismatch: 'This account belongs to another host, so nothing was sent.',
+
+  notOtpCode: 'This isn’t a two-factor setup code. Try another one.',
+  clipboardEmpty: 'There’s nothing to paste. Copy a code’s text first.',
+  noCodeInPhoto_one: 'No QR code was found in {{count}} photo. Try a sharper one.',
+  noCodeInPhoto_other: 'No QR code was found in {{count}} photos. Try sharper ones.',
+};
