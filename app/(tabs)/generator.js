@@ -1,0 +1,2 @@
+// The Generator route.
+export { default } from '../../screens/Generator/index.js';

@@ -1,0 +1,2 @@
+// The Accounts route.
+export { default } from '../../screens/Accounts/index.js';

@@ -1,0 +1,2 @@
+// The account chooser route.
+export { default } from '../../screens/AccountChooser.js';

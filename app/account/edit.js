@@ -1,0 +1,2 @@
+// The Account edit route.
+export { default } from '../../screens/AccountEdit/index.js';

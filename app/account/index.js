@@ -1,0 +1,2 @@
+// The Account detail route.
+export { default } from '../../screens/AccountDetail/index.js';

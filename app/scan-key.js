@@ -1,0 +1,2 @@
+// The OTP key scanner route.
+export { default } from '../screens/Scanner/ForOtpKey.js';

@@ -1,0 +1,2 @@
+// The Scanner route.
+export { default } from '../screens/Scanner/index.js';

@@ -1,0 +1,2 @@
+// The Sign-in confirm route.
+export { default } from '../screens/SignInConfirm/index.js';
