@@ -1,11 +1,12 @@
 // Stand-in for the fingerprint sensor and the keystore entry that is bound to its enrolment.
 import { createBrowserStore } from './support/browserStore.js';
-import { switches } from './support/switches.js';
+import { switches, switchesLoaded } from './support/switches.js';
 import { showSystemDialog } from './support/systemDialog.js';
 
 const store = createBrowserStore('biometrics');
 
-function getEnrolment() {
+async function getEnrolment() {
+  await switchesLoaded;
   return switches.getState().fingerprint;
 }
 
@@ -21,19 +22,20 @@ async function requireFingerprint(promptText) {
 }
 
 export const biometrics = {
-  isAvailable: async () => getEnrolment() !== 'none',
+  isAvailable: async () => (await getEnrolment()) !== 'none',
 
   // Android prompts for a write as well as for a read.
   async saveKey(text, promptText) {
-    if (getEnrolment() === 'none') throw new Error('No fingerprint is enrolled.');
+    const enrolment = await getEnrolment();
+    if (enrolment === 'none') throw new Error('No fingerprint is enrolled.');
     await requireFingerprint(promptText);
-    await store.set('entry', JSON.stringify({ text, enrolment: getEnrolment() }));
+    await store.set('entry', JSON.stringify({ text, enrolment }));
   },
 
   // A changed enrolment invalidates the entry permanently, without a prompt.
   async readKey(promptText) {
     const entry = JSON.parse(await store.get('entry'));
-    if (entry?.enrolment !== getEnrolment()) {
+    if (entry?.enrolment !== (await getEnrolment())) {
       await store.remove('entry');
       return null;
     }

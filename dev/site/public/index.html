@@ -20,7 +20,7 @@
       <ol class="steps">
         <li class="card">
           <h2>Choose a PIN</h2>
-          <p>Any 4 to 8 digits, entered twice.</p>
+          <p>Tap <b>Get started</b>, then enter any 4 to 8 digits twice.</p>
         </li>
 
         <li class="card beside-code">
@@ -38,11 +38,11 @@
 
         <li class="card">
           <h2>Sign in</h2>
-          <p>Tap <b>Scan</b>, then <b>Send</b>. The site below signs you in by itself.</p>
+          <p>Go back to Accounts. Tap <b>Scan</b>, then <b>Send</b>, and watch this site.</p>
 
           <section class="site" aria-label="Demo site">
             <div class="address-bar">https://example.test</div>
-            <nav id="site-navigation" aria-label="Demo site pages">
+            <nav id="site-navigation" aria-label="Demo site pages" hidden>
               <button type="button" data-opens="scan">Scan to sign in</button>
               <button type="button" data-opens="type">Type a password</button>
               <button type="button" data-opens="register">Register</button>

@@ -8,6 +8,9 @@ export const DEMO_ORIGIN = globalThis.demoOrigin ?? process.env.EXPO_PUBLIC_DEMO
 
 export const switches = createObservable(DEFAULT_SWITCHES);
 
+// Resolves when the server's values have replaced the defaults.
+export const switchesLoaded = new Promise((resolve) => switches.subscribe(resolve));
+
 // The keystore is kept, because iOS keychain items outlive an uninstall.
 async function reinstallApp() {
   await deleteBrowserStore('files');

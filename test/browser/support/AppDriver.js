@@ -1,7 +1,13 @@
 // What a browser test does to the app and to the simulated phone around it.
+import { expect } from '@playwright/test';
 import { drawCode } from '../../../dev/site/controls.js';
+import { DEMO_HOST } from '../../../dev/site/defaults.js';
+import { TEST_USER } from '../../../dev/site/users.js';
 
 export const PIN = '2468';
+export const SIGN_IN_CODE = 'qrauth:signin?url=https://example.test/auth&sid=s1';
+
+const DEFAULT_ACCOUNT = { title: 'Example', host: DEMO_HOST, ...TEST_USER };
 
 export class AppDriver {
   constructor({ frame, site, clock }) {
@@ -12,6 +18,14 @@ export class AppDriver {
 
   getButton(name) {
     return this.frame.getByRole('button', { name, exact: true });
+  }
+
+  getHeading(name) {
+    return this.frame.getByRole('heading', { name, exact: true });
+  }
+
+  getField(name) {
+    return this.frame.getByRole('textbox', { name, exact: true });
   }
 
   // Screens beneath the current one stay mounted, so hidden matches are left out.
@@ -34,5 +48,71 @@ export class AppDriver {
     await this.setSwitches({ inBackground: true });
     await this.clock.advance(durationMs);
     await this.setSwitches({ inBackground: false });
+  }
+
+  // Answers the fingerprint prompt, the phone's lock, the share sheet or the system settings.
+  async answerSystemDialog(buttonName) {
+    await this.frame.locator('.system-dialog').getByRole('button', { name: buttonName }).click();
+  }
+
+  readClipboard() {
+    return this.frame.evaluate(() => navigator.clipboard.readText());
+  }
+
+  // A cold start, with stored data kept.
+  async restartApp() {
+    await this.frame.goto(new URL('/', this.frame.url()).href);
+  }
+
+  async enterPin(pin = PIN, confirmLabel = 'Unlock') {
+    for (const digit of pin) await this.getButton(digit).click();
+    await this.getButton(confirmLabel).click();
+  }
+
+  // From the first screen to the end of the repeated PIN.
+  async choosePin(pin = PIN) {
+    await this.getButton('Get started').click();
+    await this.enterPin(pin, 'Continue');
+    await expect(this.getHeading('Repeat your PIN')).toBeVisible();
+    await this.enterPin(pin, 'Continue');
+  }
+
+  // From the first screen to Accounts, on a phone without a fingerprint.
+  async completeSetup(pin = PIN) {
+    await this.choosePin(pin);
+    await expect(this.getHeading('Accounts')).toBeVisible();
+  }
+
+  // From Accounts and back. The defaults are the demo site's test login, with its OTP key.
+  async addAccount(changes) {
+    const { title, host, login, password, otpSecret } = { ...DEFAULT_ACCOUNT, ...changes };
+    await this.getButton('Add account').click();
+    await this.getField('Title').fill(title);
+    await this.getField('Host or URL').fill(host);
+    await this.getField('Login').fill(login);
+    await this.getField('Password').fill(password);
+    await this.getField('Two-factor key').fill(otpSecret);
+    await this.saveAccount();
+  }
+
+  // From Account edit, through Account detail, to Accounts.
+  async saveAccount() {
+    await this.getButton('Save').click();
+    await expect(this.getHeading('Account')).toBeVisible();
+    await this.getButton('Back').click();
+  }
+
+  async openAccount(title = DEFAULT_ACCOUNT.title) {
+    await this.frame.getByRole('button', { name: `${title} · ` }).click();
+  }
+
+  async openScanner() {
+    await this.getButton(/^Scan( code)?$/).click();
+  }
+
+  // From Accounts.
+  async scanCode(text) {
+    await this.showCode(text);
+    await this.openScanner();
   }
 }
