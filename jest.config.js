@@ -1,5 +1,5 @@
 // Jest projects: Node for core and tooling, and the iOS and Android presets for screens and adapters.
-const ES_MODULE_PACKAGES = ['@noble', '@scure', 'pbf'];
+const ES_MODULE_PACKAGES = ['@noble', '@scure', 'pbf', 'uuid'];
 const REACT_NATIVE_PACKAGES = [
   'react-native',
   '@react-native',

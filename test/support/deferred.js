@@ -1,0 +1,6 @@
+// A promise that a test resolves by hand.
+export function createDeferred() {
+  const deferred = {};
+  deferred.promise = new Promise((resolve) => (deferred.resolve = resolve));
+  return deferred;
+}
