@@ -40,6 +40,6 @@ export function SearchField({ label, value, onChangeText }) {
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
-  text: { paddingLeft: SIZE.touchTarget },
+  text: { paddingHorizontal: SIZE.touchTarget, paddingLeft: SIZE.touchTarget },
   icon: { position: 'absolute', left: SPACE.lg - 2, pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
-// A row with an on/off switch.
+// A row with an on/off switch. The whole row is the touch target.
+import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Row } from './Row.js';
@@ -12,5 +13,9 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }) {
       disabled={disabled}
     />
   );
-  return <Row {...rowProps} trailing={control} />;
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={() => !disabled && onChange(!value)}>
+      <Row {...rowProps} trailing={control} />
+    </Pressable>
+  );
 }

@@ -40,7 +40,7 @@ export const PALETTES = {
     caution: '#FF9F0A',
     danger: '#FF6961',
     backdrop: '#000000B3',
-    tintAlpha: '24',
+    tintAlpha: '2B',
   },
 };
 

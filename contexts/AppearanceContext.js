@@ -35,7 +35,10 @@ function createPaperTheme(scheme) {
     outlineVariant: palette.hairline,
     error: palette.danger,
     backdrop: palette.backdrop,
-    elevation: Object.fromEntries(levels.map((level) => [level, palette.card])),
+    elevation: {
+      ...Object.fromEntries(levels.map((level) => [level, palette.card])),
+      level0: 'transparent',
+    },
   };
   return { ...base, colors };
 }

@@ -47,26 +47,35 @@ export function CameraOverlay({ hint, sources, isTorchOn, onToggleTorch, childre
   const { t } = useTranslation();
   const background = { backgroundColor: usePalette().cameraControl };
 
+  // The parts above and below the frame share the free height, which centres it on the preview.
   return (
     <SafeAreaView style={styles.overlay}>
-      <IconButton
-        icon="close"
-        tone="onCamera"
-        size={26}
-        label={t('scanner.close')}
-        onPress={router.back}
-        style={background}
-      />
-      <Column gap="xl" style={styles.centre}>
-        <Frame />
-        {children ?? (
-          <View style={[styles.hint, background]}>
-            <Text variant="note" tone="onCamera" role="heading" isCentered>
-              {hint}
-            </Text>
-          </View>
-        )}
+      <Column isFlexible>
+        <IconButton
+          icon="close"
+          tone="onCamera"
+          size={26}
+          label={t('scanner.close')}
+          onPress={router.back}
+          style={background}
+        />
+        <View style={styles.message}>
+          {children ?? (
+            <View style={[styles.hint, background]}>
+              <Text
+                variant="note"
+                tone="onCamera"
+                role="heading"
+                isCentered
+                maxFontSizeMultiplier={1.3}
+              >
+                {hint}
+              </Text>
+            </View>
+          )}
+        </View>
       </Column>
+      <Frame />
       <Inline gap="xxl" style={styles.buttons}>
         <RoundButton
           icon="images-outline"
@@ -91,8 +100,8 @@ export function CameraOverlay({ hint, sources, isTorchOn, onToggleTorch, childre
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, gap: SPACE.lg, padding: SPACE.lg },
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  frame: { width: FRAME_SIZE, height: FRAME_SIZE, flexShrink: 1 },
+  message: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  frame: { width: FRAME_SIZE, height: FRAME_SIZE, alignSelf: 'center' },
   corner: {
     position: 'absolute',
     width: 40,
@@ -102,6 +111,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.card,
   },
   hint: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, borderRadius: RADIUS.chip },
-  buttons: { justifyContent: 'center', marginBottom: SPACE.lg },
+  buttons: { flex: 1, justifyContent: 'center' },
   roundButton: { width: 60, height: 60, borderRadius: 30, borderWidth: 1 },
 });
