@@ -21,7 +21,6 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{screens,services}/**/*.test.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.js'],
     transformIgnorePatterns: getTransformIgnorePatterns([
       ...ES_MODULE_PACKAGES,
       ...REACT_NATIVE_PACKAGES,
