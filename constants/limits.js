@@ -27,3 +27,11 @@ export const MAX_PIN_ITERATIONS = 210_000;
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 64;
+
+export const BACKUP_ITERATIONS = 210_000;
+export const MIN_PASSPHRASE_LENGTH = 10;
+export const MAX_FILE_ITERATIONS = 2_000_000;
+export const MAX_SCRYPT_BYTES = 128 * MEGABYTE;
+
+// Vault check reports passwords below this length.
+export const RECOMMENDED_PASSWORD_LENGTH = 12;

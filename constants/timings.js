@@ -14,6 +14,8 @@ export const SYSTEM_UI_GRACE_PERIOD_MS = 2 * MINUTE_MS;
 
 // Long computations yield to the event loop after this much uninterrupted work.
 export const TIME_SLICE_MS = 40;
+// Each yield costs up to a frame, so work behind a progress bar takes longer slices.
+export const PROGRESS_SLICE_MS = 80;
 
 export const CLIPBOARD_SECONDS_OPTIONS = [10, 20, 30, 60, 120];
 export const PIN_PRACTICE_INTERVAL_MS = 14 * DAY_MS;

@@ -1,8 +1,13 @@
 // Helpers for long-running and best-effort asynchronous work.
 import { TIME_SLICE_MS } from '../constants/timings.js';
+import { AppError } from './errors.js';
 
 export function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+export function assertNotCancelled(signal) {
+  if (signal?.aborted) throw new AppError('cancelled');
 }
 
 /** Maps `items` in order and yields to the event loop every TIME_SLICE_MS. `mapItem` may be async. */

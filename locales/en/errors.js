@@ -28,6 +28,16 @@ export default {
   httpUnconfirmed: 'Sending over HTTP needs your confirmation each time.',
   hostMismatch: 'This account belongs to another host, so nothing was sent.',
 
+  cancelled: 'Cancelled. Nothing was changed.',
+  wrongPassphrase: 'Wrong passphrase or damaged file',
+  damagedFile: 'This file is cut off or damaged. Export it again, or use another copy.',
+  unknownBackupVersion: 'This backup has a version that this app doesn’t know. Update Scanlatch.',
+  tooManyIterations:
+    'This file’s encryption uses more than {{limit, number}} iterations, which is too slow for a phone. Export it with a lower setting.',
+  passphraseTooShort: 'Use at least {{limit}} characters.',
+  passphraseMismatch: 'The two passphrases are different.',
+  shareFailed: 'The backup couldn’t be written. Free up some space on the phone and try again.',
+
   notOtpCode: 'This isn’t a two-factor setup code. Try another one.',
   clipboardEmpty: 'There’s nothing to paste. Copy a code’s text first.',
   noCodeInPhoto_one: 'No QR code was found in {{count}} photo. Try a sharper one.',
