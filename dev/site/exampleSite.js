@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import express from 'express';
 import { REQUEST_TIMEOUT_MS, SECOND_MS } from '../../constants/timings.js';
 import { createMemoryStore } from '../../examples/site/memoryStore.js';
-import { createQrAuthRouter } from '../../examples/site/qrAuthServer.js';
+import { createQrAuthRouter, MAX_BODY_SIZE } from '../../examples/site/qrAuthServer.js';
 import { createUsers } from './users.js';
 
 const SLOW_RESPONSE_MS = REQUEST_TIMEOUT_MS + 5 * SECOND_MS;
@@ -50,7 +50,7 @@ export function createExampleSite({ siteUrl, getSwitches, getTime }) {
   }
 
   const router = express.Router();
-  router.use(express.json());
+  router.use(express.json({ limit: MAX_BODY_SIZE }));
 
   router.post(['/auth', '/auth/register'], async (request, response, next) => {
     const { site } = getSwitches();

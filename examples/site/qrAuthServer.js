@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import express from 'express';
 import QRCode from 'qrcode';
 
+export const MAX_BODY_SIZE = '16kb';
 const LIFETIME_MS = { signin: 2 * 60_000, register: 60 * 60_000 };
 const MAX_ATTEMPTS_PER_CODE = 5;
 const MAX_ATTEMPTS_PER_LOGIN = 10;
@@ -48,7 +49,7 @@ function readPost(body) {
  */
 export function createQrAuthRouter({ endpointUrl, users, store, onSignIn }) {
   const router = express.Router();
-  router.use(express.json({ limit: '16kb' }));
+  router.use(express.json({ limit: MAX_BODY_SIZE }));
 
   // True for exactly one caller per key, including among concurrent requests.
   const claimKey = async (key, lifetimeMs) => (await store.increment(key, lifetimeMs)) === 1;

@@ -4,6 +4,7 @@ import { generateTotp } from '../../dev/site/totp.js';
 import { TEST_USER } from '../../dev/site/users.js';
 import { SIGN_IN_CODE } from './support/AppDriver.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { TEST_ACCOUNT } from './support/seedVault.js';
 
 // Retries, because the period can end between reading the screen and computing the reference.
 async function expectCurrentTotp(app, secret) {
@@ -73,10 +74,7 @@ test('check 12: auto-lock', async ({ app }) => {
 });
 
 test.describe('with an account for example.test', () => {
-  test.beforeEach(async ({ app }) => {
-    await app.completeSetup();
-    await app.addAccount();
-  });
+  test.use({ vault: { accounts: [TEST_ACCOUNT] } });
 
   test('check 5: sign-in', async ({ app, page, site }) => {
     await app.scanCode('qrauth:signin?url=https://example.test/auth&sid=s1');

@@ -2,11 +2,11 @@
 import { ACCOUNT_CODE, TEST_USER } from '../../dev/site/users.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
-test.beforeEach(({ app }) => app.completeSetup());
+test.use({ vault: { accounts: [] } });
 
 test('an unknown code shows a toast, and scanning continues', async ({ app, page }) => {
   await app.scanCode('https://example.test/menu');
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('This isn’t a sign-in');
   await expectAccessible(page);
 
   await app.showCode(ACCOUNT_CODE);

@@ -4,11 +4,9 @@ import { TOTP_PERIOD_MS } from '../../dev/site/totp.js';
 import { TEST_USER } from '../../dev/site/users.js';
 import { SIGN_IN_CODE } from './support/AppDriver.js';
 import { expect, test } from './support/fixtures.js';
+import { TEST_ACCOUNT } from './support/seedVault.js';
 
-test.beforeEach(async ({ app }) => {
-  await app.completeSetup();
-  await app.addAccount();
-});
+test.use({ vault: { accounts: [TEST_ACCOUNT] } });
 
 async function sendSignIn(app, switches) {
   await app.setSwitches(switches);
@@ -27,6 +25,22 @@ test('a 500 offers Retry, which sends a fresh OTP', async ({ app, clock, site })
   await expect(app.getText('Signed in')).toBeVisible();
   const [firstPost, secondPost] = site.receivedPosts;
   expect(secondPost.body.otp).not.toBe(firstPost.body.otp);
+});
+
+test('the site refuses a wrong password, and the app shows its message', async ({
+  app,
+  page,
+  site,
+}) => {
+  site.allowFailures();
+  site.users.register({ login: 'sam', password: 'right password' });
+  await app.addAccount({ login: 'sam', password: 'wrong password' });
+  await app.scanCode(SIGN_IN_CODE);
+
+  await page.getByRole('radio', { name: /^sam/ }).click();
+  await app.getButton('Send').click();
+
+  await expect(app.getText('Wrong login, password or code.')).toBeVisible();
 });
 
 test('a site that is down opens the Offline panel', async ({ app }) => {

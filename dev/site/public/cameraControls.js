@@ -51,5 +51,6 @@ export function startCameraControls() {
   window.addEventListener('message', ({ data }) => {
     if (data === 'scanFinished' && getCameraTarget() === 'account') setCameraTarget('scan');
   });
-  updateCamera();
+  // A reloaded page no longer shows a registration code or typed text.
+  setCameraTarget(getCameraTarget() === 'account' ? 'account' : 'scan');
 }

@@ -129,7 +129,7 @@
             id="code-text"
             rows="4"
             spellcheck="false"
-            placeholder="qrauth:signin?url=https://example.test/auth&amp;sid=s1"
+            placeholder="For example:&#10;qrauth:signin?url=https://example.test/auth&amp;sid=s1"
           ></textarea>
         </label>
         <output id="code-text-error"></output>

@@ -1,13 +1,10 @@
 // What a browser test does to the app and to the simulated phone around it.
 import { expect } from '@playwright/test';
 import { drawCode } from '../../../dev/site/controls.js';
-import { DEMO_HOST } from '../../../dev/site/defaults.js';
-import { TEST_USER } from '../../../dev/site/users.js';
+import { TEST_PIN } from '../../support/createTestCore.js';
+import { TEST_ACCOUNT } from './seedVault.js';
 
-export const PIN = '2468';
 export const SIGN_IN_CODE = 'qrauth:signin?url=https://example.test/auth&sid=s1';
-
-const DEFAULT_ACCOUNT = { title: 'Example', host: DEMO_HOST, ...TEST_USER };
 
 export class AppDriver {
   constructor({ frame, site, clock }) {
@@ -64,13 +61,18 @@ export class AppDriver {
     await this.frame.goto(new URL('/', this.frame.url()).href);
   }
 
-  async enterPin(pin = PIN, confirmLabel = 'Unlock') {
+  async enterPin(pin = TEST_PIN, confirmLabel = 'Unlock') {
     for (const digit of pin) await this.getButton(digit).click();
     await this.getButton(confirmLabel).click();
   }
 
+  async unlockVault(pin = TEST_PIN) {
+    await this.enterPin(pin);
+    await expect(this.getHeading('Enter your PIN')).toBeHidden();
+  }
+
   // From the first screen to the end of the repeated PIN.
-  async choosePin(pin = PIN) {
+  async choosePin(pin = TEST_PIN) {
     await this.getButton('Get started').click();
     await this.enterPin(pin, 'Continue');
     await expect(this.getHeading('Repeat your PIN')).toBeVisible();
@@ -78,14 +80,14 @@ export class AppDriver {
   }
 
   // From the first screen to Accounts, on a phone without a fingerprint.
-  async completeSetup(pin = PIN) {
+  async completeSetup(pin = TEST_PIN) {
     await this.choosePin(pin);
     await expect(this.getHeading('Accounts')).toBeVisible();
   }
 
-  // From Accounts and back. The defaults are the demo site's test login, with its OTP key.
+  // From Accounts and back. The defaults are the demo site's test login, without an OTP key.
   async addAccount(changes) {
-    const { title, host, login, password, otpSecret } = { ...DEFAULT_ACCOUNT, ...changes };
+    const { title, host, login, password, otpSecret = '' } = { ...TEST_ACCOUNT, ...changes };
     await this.getButton('Add account').click();
     await this.getField('Title').fill(title);
     await this.getField('Host or URL').fill(host);
@@ -102,7 +104,7 @@ export class AppDriver {
     await this.getButton('Back').click();
   }
 
-  async openAccount(title = DEFAULT_ACCOUNT.title) {
+  async openAccount(title = TEST_ACCOUNT.title) {
     await this.frame.getByRole('button', { name: `${title} · ` }).click();
   }
 

@@ -4,10 +4,14 @@ import { startDemoServer } from '../../../dev/site/server.js';
 import { AppDriver } from './AppDriver.js';
 import { expectAccessible, watchContext } from './guards.js';
 import { APP_PORT } from './ports.js';
+import { seedVault } from './seedVault.js';
 
 export { expect, expectAccessible };
 
 export const test = base.extend({
+  // With test.use({ vault: { accounts: [fields] } }), `app` starts on Accounts with those accounts.
+  vault: [null, { option: true }],
+
   // One running clock for the browser and the site, which a test can move forward.
   async clock({ context }, provide) {
     let offsetMs = 0;
@@ -45,10 +49,13 @@ export const test = base.extend({
     if (testInfo.status === 'passed') await expectAccessible(page);
   },
 
-  // The app alone, freshly installed.
-  async app({ page, site, clock }, provide) {
+  // The app alone: freshly installed, or unlocked if the `vault` option is set.
+  async app({ page, site, clock, vault }, provide) {
+    const app = new AppDriver({ frame: page.mainFrame(), site, clock });
+    if (vault) await seedVault(page, vault.accounts, clock.getTime);
     await page.goto('/');
-    await provide(new AppDriver({ frame: page.mainFrame(), site, clock }));
+    if (vault) await app.unlockVault();
+    await provide(app);
   },
 
   // The app in the demo page's phone frame, freshly installed. `page` is then the demo page.
