@@ -1,0 +1,23 @@
+// Maps one otpauth:// or steam:// line to an entry, with the metadata that Ente Auth appends.
+import { decodePercentEscapes } from '../../codes/query.js';
+import { parseJsonOrNull } from '../../json.js';
+import { readEntryOtp } from '../entryOtp.js';
+
+const CODE_DISPLAY_PARAMETER = /[?&]codeDisplay=([^&]*)/;
+
+export function hasEnteMetadata(uri) {
+  return CODE_DISPLAY_PARAMETER.test(uri);
+}
+
+function parseEnteMetadata(uri) {
+  const match = CODE_DISPLAY_PARAMETER.exec(uri);
+  if (!match) return {};
+  return parseJsonOrNull(decodePercentEscapes(match[1].replace(/\+/g, ' '))) ?? { note: match[1] };
+}
+
+export function createUriEntry(uri) {
+  const { note, pinned, tags, trashed } = parseEnteMetadata(uri);
+  if (!trashed) return { otp: uri, notes: note, favourite: pinned, groups: tags };
+  const { issuer, accountName } = readEntryOtp(uri);
+  return { issuer, login: accountName, skipReason: 'trashedEntry' };
+}
