@@ -2,12 +2,16 @@
 import { createAccountIndex } from './accounts/accountIndex.js';
 import { createAccounts } from './accounts/accounts.js';
 import { didSucceed } from './async.js';
+import { createExporter } from './backup/exporter.js';
 import { createClipboard } from './clipboard/clipboard.js';
 import { createInbox } from './codes/inbox.js';
 import { createEvents } from './events/events.js';
 import { createGenerator } from './generator/generator.js';
 import { createLock } from './lock/lock.js';
+import { createPinReminder } from './lock/pinReminder.js';
+import { createImporter } from './merge/importer.js';
 import { createRecordFactory } from './recordFactory.js';
+import { createRegister } from './register/register.js';
 import { createSettings } from './settings/settings.js';
 import { createSignIn } from './signin/signIn.js';
 import { createSiteRequests } from './signin/siteRequests.js';
@@ -25,7 +29,7 @@ export function createCore(services) {
   const vault = createVault({ replicas, random, accountIndex });
   const lock = createLock({ services, settings, replicas, vault });
   const accounts = createAccounts({ vault, accountIndex, records, clock });
-  const siteRequests = createSiteRequests({ services, settings });
+  const siteRequests = createSiteRequests({ services, settings, vault, accounts });
   const clipboard = createClipboard({ services, settings });
 
   async function start() {
@@ -34,6 +38,7 @@ export function createCore(services) {
       if (state === 'active') clipboard.resumePendingClear();
     });
     didSucceed(services.screenPrivacy.enable());
+    didSucceed(services.files.clearCache());
     await lock.initialize();
     clipboard.resumePendingClear();
   }
@@ -50,5 +55,9 @@ export function createCore(services) {
     generator: createGenerator(random),
     events: createEvents({ vault }),
     signIn: createSignIn({ vault, accounts, records, siteRequests }),
+    register: createRegister({ vault, accounts, siteRequests }),
+    exporter: createExporter({ services, vault, accounts, lock }),
+    importer: createImporter({ services, vault, accounts, records, lock }),
+    pinReminder: createPinReminder({ settings, clock }),
   };
 }

@@ -2,9 +2,9 @@
 import { SECOND_MS } from '../../constants/timings.js';
 import { AppError } from '../errors.js';
 import { generateOtpCode } from '../otp/generate.js';
+import { combineFields } from './combine.js';
 import { getDuplicateKey } from './duplicates.js';
 import { reviseAccount } from './revise.js';
-import { combineFields } from './combine.js';
 import { isCodeOnly, isPasswordOnly } from './twins.js';
 
 export function createAccounts({ vault, accountIndex, records, clock }) {

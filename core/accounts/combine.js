@@ -1,12 +1,14 @@
 // Joins two records of one account, such as a password and its separately stored OTP key.
 import { MAX_PREVIOUS_PASSWORDS } from '../../constants/limits.js';
 
-const OTP_IDENTITY_FIELDS = ['type', 'secret', 'digits', 'period', 'algorithm'];
+/** Returns a string that is equal for one OTP key with the same settings, whatever its HOTP counter. */
+export function getOtpKey({ type, secret, digits, period, algorithm }) {
+  return `${type} ${secret} ${digits} ${period} ${algorithm}`;
+}
 
-/** The HOTP counter is not part of a key's identity. */
 export function isSameOtp(first, second) {
   if (!first || !second) return !first && !second;
-  return OTP_IDENTITY_FIELDS.every((field) => first[field] === second[field]);
+  return getOtpKey(first) === getOtpKey(second);
 }
 
 /** Returns `preferred` or else `other`, with the higher counter when they are the same key. */

@@ -1,5 +1,6 @@
 // The account form: its string values, its validation rules, and the account fields it produces.
 import * as v from 'valibot';
+
 import {
   MAX_FIELD_LENGTH,
   MAX_NOTES_LENGTH,

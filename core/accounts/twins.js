@@ -24,17 +24,26 @@ export function getServiceNames({ host, title }) {
   return [...new Set([host, title].map(getServiceName))].filter(Boolean);
 }
 
-/** "jane" goes with "Jane" and with "jane@example.com", but not with "john". */
-export function haveMatchingLogins(codeAccount, passwordAccount) {
-  const [first, second] = [codeAccount.login, passwordAccount.login].map(foldText);
-  // An OTP label without an account name repeats the issuer as its login.
-  const isUnnamed = first === '' || first === foldText(codeAccount.title);
-  return (
-    isUnnamed ||
-    first === second ||
-    first.startsWith(`${second}@`) ||
-    second.startsWith(`${first}@`)
-  );
+// A label without an account name gives the issuer as the login.
+function hasOwnLogin({ login, title }) {
+  return login !== '' && login !== title;
+}
+
+/** The logins under which a password account is found: its own, the part before "@", and none. */
+export function getLoginAliases(passwordAccount) {
+  const login = foldText(passwordAccount.login);
+  return [login, login.includes('@') ? login.split('@')[0] : `${login}@`, ''];
+}
+
+/** The aliases that a code-only account looks for. Two different email addresses never match. */
+export function getLoginQueries(codeAccount) {
+  const login = hasOwnLogin(codeAccount) ? foldText(codeAccount.login) : '';
+  return login.includes('@') ? [login, `${login.split('@')[0]}@`] : [login];
+}
+
+function haveMatchingLogins(codeAccount, passwordAccount) {
+  const aliases = getLoginAliases(passwordAccount);
+  return getLoginQueries(codeAccount).some((query) => aliases.includes(query));
 }
 
 /** Returns the accounts that `codeAccount` could be combined with, the likely ones first. */

@@ -1,5 +1,6 @@
 // The address in a sign-in or registration code, rebuilt from the parts that the user is shown.
 import { URL } from 'whatwg-url-minimum';
+
 import { formatAuthority, parseAuthority } from './authority.js';
 
 export const DEFAULT_PORTS = { http: 80, https: 443 };

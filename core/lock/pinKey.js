@@ -10,8 +10,8 @@ export function createPinKey({ services, settings, attempts }) {
 
   // The keystore record is the authority, so this copy may lag until the next correct PIN.
   function savePinSettings(pinHash) {
-    const pinPractisedAt = new Date(services.clock.getWallTime()).toISOString();
-    return didSucceed(settings.update({ pinHash, pinSalt: record.salt, pinPractisedAt }));
+    const pinPromptedAt = new Date(services.clock.getWallTime()).toISOString();
+    return didSucceed(settings.update({ pinHash, pinSalt: record.salt, pinPromptedAt }));
   }
 
   /** Reads the record, and returns the id of the key that it seals, or null. */

@@ -3,6 +3,7 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha1 } from '@noble/hashes/legacy.js';
 import { sha256, sha512 } from '@noble/hashes/sha2.js';
 import { createView, hexToBytes } from '@noble/hashes/utils.js';
+
 import { decodeOtpSecret } from './secret.js';
 
 const HASH_FUNCTIONS = { SHA1: sha1, SHA256: sha256, SHA512: sha512 };

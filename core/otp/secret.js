@@ -1,5 +1,6 @@
 // Base32 OTP secrets, read as leniently as sites write them.
 import { base32 } from '@scure/base';
+
 import { AppError } from '../errors.js';
 
 const BITS_PER_CHARACTER = 5;

@@ -11,6 +11,9 @@ import { createObservable } from '../observable.js';
 // Writes alternate between the keys, so an interrupted write leaves the previous revision intact.
 const STORAGE_KEYS = ['settings.0', 'settings.1'];
 
+export const APPEARANCES = ['system', 'light', 'dark'];
+export const SORT_ORDERS = ['name', 'lastUsed'];
+
 const count = v.fallback(v.pipe(v.number(), v.safeInteger(), v.minValue(0)), 0);
 const flag = v.fallback(v.boolean(), false);
 const optionalText = v.fallback(v.nullable(v.string()), null);
@@ -25,11 +28,11 @@ const settingsSchema = v.object({
   allowHttp: flag,
   failedAttempts: count,
   lockoutUntil: optionalText,
-  pinPractisedAt: optionalText,
+  pinPromptedAt: optionalText,
   clipboardClearAt: optionalText,
-  appearance: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
+  appearance: v.fallback(v.picklist(APPEARANCES), 'system'),
   language: v.fallback(v.string(), 'system'),
-  sortOrder: v.fallback(v.picklist(['name', 'lastUsed']), 'name'),
+  sortOrder: v.fallback(v.picklist(SORT_ORDERS), 'name'),
 });
 
 const parseSettings = (candidate) => v.parse(settingsSchema, { ...candidate });

@@ -1,8 +1,10 @@
-// What sign-in and registration share: the HTTP rule, the connection hint and the post itself.
+// What sign-in and registration share: the host and HTTP rules, the connection hint and the post.
 import { AppError } from '../errors.js';
+import { matchesTarget } from '../hosts/savedHost.js';
+import { parseTargetUrl } from '../hosts/targetUrl.js';
 import { classifyResponse, createOutcome } from './outcome.js';
 
-export function createSiteRequests({ services, settings }) {
+export function createSiteRequests({ services, settings, vault, accounts }) {
   const { siteClient, network, clock } = services;
   const requestsInFlight = new Map();
 
@@ -23,11 +25,16 @@ export function createSiteRequests({ services, settings }) {
     return isConnected ? null : createOutcome('offline_shown', 'offline');
   }
 
-  /** Resolves to an outcome. `buildBody` is not called when nothing is tried. */
-  async function post(target, buildBody, { ignoreOffline }) {
+  /** Posts the credentials of `account` and resolves to an outcome. */
+  async function post({ url, sid, account, extraBody, httpConfirmed, ignoreOffline }) {
+    const target = parseTargetUrl(url);
+    if (!matchesTarget(account, target)) throw new AppError('hostMismatch');
+    assertHttpAllowed(target, httpConfirmed);
     const offlineOutcome = ignoreOffline ? null : await detectOffline();
     if (offlineOutcome) return offlineOutcome;
-    const body = await buildBody();
+
+    const body = { sid, login: account.login, password: account.password, ...extraBody };
+    if (account.otp) body.otp = await accounts.takeOtpCode(account.id);
     try {
       return classifyResponse(await siteClient.post(target.url, body), clock.getWallTime());
     } catch (error) {
@@ -35,14 +42,12 @@ export function createSiteRequests({ services, settings }) {
     }
   }
 
-  /** A call for a session that already has a request in flight shares that request. */
+  /** Keeps the vault open for `sendRequest`. A call for a session in flight shares its result. */
   function runOncePerSession({ url, sid }, sendRequest) {
     const key = `${url}\n${sid}`;
     if (!requestsInFlight.has(key)) {
-      requestsInFlight.set(
-        key,
-        sendRequest().finally(() => requestsInFlight.delete(key)),
-      );
+      const request = vault.keepOpen(sendRequest).finally(() => requestsInFlight.delete(key));
+      requestsInFlight.set(key, request);
     }
     return requestsInFlight.get(key);
   }

@@ -21,6 +21,7 @@ export async function openSession(pageStore) {
     if (!rootDamageReason && unreadablePages.length === 0) return null;
     return {
       reason: rootDamageReason ?? 'pagesLost',
+      isWritable: !READ_ONLY_REASONS.includes(rootDamageReason),
       unreadableCount: unreadablePages.reduce((total, page) => total + page.count, 0),
     };
   }

@@ -58,7 +58,10 @@ export function createVault({ replicas, random, accountIndex }) {
       accountIndex.replaceAll(opened.accounts);
     } catch {
       session = null;
-      setState({ status: 'damaged', damage: { reason: 'storageUnavailable', unreadableCount: 0 } });
+      setState({
+        status: 'damaged',
+        damage: { reason: 'storageUnavailable', isWritable: false, unreadableCount: 0 },
+      });
       return;
     }
     publishSession();

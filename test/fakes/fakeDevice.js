@@ -26,6 +26,42 @@ function createFakeClipboard() {
   return clipboard;
 }
 
+function createFakeFiles() {
+  const files = {
+    // What the next pick returns: `{ name, bytes }`, or null for a cancelled picker.
+    nextFile: null,
+    // The temporary copies, by name.
+    cache: new Map(),
+
+    async pickFile() {
+      if (!files.nextFile) return null;
+      const { name, bytes } = files.nextFile;
+      files.cache.set(name, bytes);
+      async function readBytes() {
+        files.cache.delete(name);
+        return bytes;
+      }
+      return { name, size: bytes.length, readBytes };
+    },
+    async shareFile(name, text) {
+      files.cache.set(name, text);
+    },
+    clearCache: async () => files.cache.clear(),
+  };
+  return files;
+}
+
+function createFakeLinks() {
+  const listeners = new Set();
+  return {
+    openLink: (text) => listeners.forEach((listener) => listener(text)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
 export function createFakeDevice({ seed = 1 } = {}) {
   const faults = createFaultInjector();
   const { advanceTime, resetProcess, ...timeServices } = createFakeTime();
@@ -43,6 +79,10 @@ export function createFakeDevice({ seed = 1 } = {}) {
     keystore,
     biometrics: createFakeBiometrics(keystore),
     clipboard: createFakeClipboard(),
+    files: createFakeFiles(),
+    links: createFakeLinks(),
+    photos: { textsByPhoto: null, pickCodes: async () => services.photos.textsByPhoto },
+    wakeLock: { acquire: recordCall('wakeLock.acquire'), release: recordCall('wakeLock.release') },
     network: { isOnline: true, isConnected: async () => services.network.isOnline },
     random: createSeededRandom(seed),
     screenPrivacy: { enable: recordCall('screenPrivacy.enable') },

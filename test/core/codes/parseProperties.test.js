@@ -1,5 +1,6 @@
 // Seeded property tests of the code reader, with Node's URL parser as the reference.
 import * as fc from 'fast-check';
+
 import { parseScannedCode } from '../../../core/codes/parse.js';
 import { parseTargetUrl } from '../../../core/hosts/targetUrl.js';
 
