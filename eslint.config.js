@@ -2,6 +2,7 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import prettierConfig from 'eslint-config-prettier';
+import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 
 // A layer may import from itself and from the layers after it.
@@ -45,8 +46,10 @@ export default defineConfig([
   prettierConfig,
   {
     languageOptions: { ecmaVersion: 'latest' },
+    plugins: { 'import-sort': importSort },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import-sort/imports': 'error',
       'max-lines': ['error', 300],
     },
   },

@@ -1,5 +1,6 @@
 // Browser tests: the development entry in the Chromium named by CHROMIUM_PATH or found on PATH.
 import { defineConfig } from '@playwright/test';
+
 import { getLaunchOptions } from './test/browser/support/chromium.js';
 import { APP_PORT, PORT } from './test/browser/support/ports.js';
 

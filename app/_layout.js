@@ -8,13 +8,22 @@ import { DialogProvider } from '../contexts/DialogContext.js';
 import { ScreenResultProvider } from '../contexts/ScreenResultContext.js';
 import { ToastProvider } from '../contexts/ToastContext.js';
 import { TranslationProvider } from '../contexts/TranslationProvider.js';
+import { useLinkOpener, useLinkReceiver } from '../hooks/useLinks.js';
 import { HiddenWhileLocked, LockGate } from '../screens/LockGate.js';
+
+export { default as ErrorBoundary } from '../screens/Crash.js';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 const renderScreenLayout = ({ children }) => <HiddenWhileLocked>{children}</HiddenWhileLocked>;
 
+function RootStack() {
+  useLinkOpener();
+  return <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />;
+}
+
 export default function RootLayout() {
+  useLinkReceiver();
   return (
     <TranslationProvider>
       <AppearanceProvider>
@@ -23,7 +32,7 @@ export default function RootLayout() {
             <DialogProvider>
               <ScreenResultProvider>
                 <DialogHost>
-                  <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+                  <RootStack />
                 </DialogHost>
                 <ToastHost />
               </ScreenResultProvider>

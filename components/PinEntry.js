@@ -2,7 +2,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../constants/limits.js';
 import { SPACE } from '../constants/theme.js';
@@ -18,6 +17,7 @@ import { AppMark } from './AppMark.js';
 import { DigitPad } from './DigitPad.js';
 import { Inline } from './Layout.js';
 import { PageHeader } from './PageHeader.js';
+import { ScreenFrame } from './ScreenFrame.js';
 import { Text } from './Text.js';
 
 const MIN_HEIGHT_FOR_MARK = 700;
@@ -46,7 +46,6 @@ export function PinEntry({
   children,
 }) {
   const { t } = useTranslation();
-  const frame = { backgroundColor: usePalette().page, paddingTop: useSafeAreaInsets().top };
   const showsMark = useWindowDimensions().height >= MIN_HEIGHT_FOR_MARK;
   const [pin, setPin] = useState('');
   const [error, setError] = useState(null);
@@ -78,7 +77,7 @@ export function PinEntry({
   useAnnouncement(error && describeError(t, error));
 
   return (
-    <View style={[styles.screen, frame]}>
+    <ScreenFrame>
       {onBack && <PageHeader onBack={onBack} />}
       <ScrollView tabIndex={0} contentContainerStyle={styles.prompt}>
         {showsMark && <AppMark size={64} />}
@@ -109,12 +108,11 @@ export function PinEntry({
           onPress: submitPin,
         }}
       />
-    </View>
+    </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   prompt: {
     flexGrow: 1,
     alignItems: 'center',

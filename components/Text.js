@@ -1,5 +1,5 @@
 // Text in the app's type scale and palette.
-import { Platform, Text as NativeText, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 
 import { TYPE_SCALE } from '../constants/theme.js';
 import { usePalette } from '../contexts/AppearanceContext.js';

@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE } from '../constants/theme.js';
 import { TOAST_DURATION_MS } from '../constants/timings.js';
 import { usePalette } from '../contexts/AppearanceContext.js';
+import { useIsCovered } from '../contexts/CoverContext.js';
 import { useCurrentToast, useToast } from '../contexts/ToastContext.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { IconTile } from './IconTile.js';
 import { Inline } from './Layout.js';
 import { ICONS_BY_TONE } from './Notice.js';
 import { Text } from './Text.js';
-import { useIsCovered } from '../contexts/CoverContext.js';
 
 export function ToastHost() {
   const toast = useCurrentToast();

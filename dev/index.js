@@ -1,6 +1,8 @@
 // Development entry: real adapters where they work in a browser, and stand-ins for the rest.
 import '@expo/metro-runtime';
+
 import { registerRootComponent } from 'expo';
+
 import { createSiteClient } from '../core/signin/siteClient.js';
 import { createRoot } from '../Root.js';
 import { clipboard } from '../services/clipboard.js';
@@ -16,6 +18,7 @@ import { demoFetch } from './standIns/demoFetch.js';
 import { files } from './standIns/files.js';
 import { fileStorage } from './standIns/fileStorage.js';
 import { keystore } from './standIns/keystore.js';
+import { links } from './standIns/links.js';
 import { network } from './standIns/network.js';
 import { photos } from './standIns/photos.js';
 import { screenPrivacy } from './standIns/screenPrivacy.js';
@@ -35,6 +38,7 @@ registerRootComponent(
     files,
     fileStorage,
     keystore,
+    links,
     network,
     photos,
     random,

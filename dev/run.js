@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+
 import { drawCode } from './site/controls.js';
 import { startDemoServer } from './site/server.js';
 import { ACCOUNT_CODE } from './site/users.js';

@@ -1,32 +1,17 @@
-// Loads sign-in events while the screen has focus, and drops them when the vault locks.
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+// The sign-in events of one account or of all, newest first.
+import { useCallback } from 'react';
 
 import { useCore } from '../contexts/CoreContext.js';
-import { useCoreState, useIsVaultOpen } from './useCoreState.js';
+import { useCoreState } from './useCoreState.js';
+import { useVaultQuery } from './useVaultQuery.js';
 
-const LOADING = { events: null, error: null };
-
-/** Returns `{ events, error }` for one account or, without `accountId`, for all of them. */
+/** Returns `{ events, error }`; both are null while loading. */
 export function useEvents(accountId) {
   const { events } = useCore();
-  const revision = useCoreState('vault', 'eventRevision');
-  const isVaultOpen = useIsVaultOpen();
-  const isFocused = useIsFocused();
-  const [state, setState] = useState(LOADING);
-  if (!isVaultOpen && state !== LOADING) setState(LOADING);
-
-  useEffect(() => {
-    if (!isVaultOpen || !isFocused) return undefined;
-    let isCurrent = true;
-    (accountId ? events.getAccountEvents(accountId) : events.getAllEvents()).then(
-      (loadedEvents) => isCurrent && setState({ events: loadedEvents, error: null }),
-      (error) => isCurrent && setState({ events: null, error }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [accountId, events, isFocused, isVaultOpen, revision]);
-
-  return state;
+  const readEvents = useCallback(
+    () => (accountId ? events.getAccountEvents(accountId) : events.getAllEvents()),
+    [accountId, events],
+  );
+  const { data, error } = useVaultQuery(readEvents, useCoreState('vault', 'eventRevision'));
+  return { events: data, error };
 }

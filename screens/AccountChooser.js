@@ -4,18 +4,16 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../components/Avatar.js';
-import { List, ListCard } from '../components/List.js';
+import { AccountListRow } from '../components/AccountListRow.js';
+import { List } from '../components/List.js';
 import { NoMatches } from '../components/NoMatches.js';
 import { Page } from '../components/Page.js';
-import { Row } from '../components/Row.js';
 import { SearchField } from '../components/SearchField.js';
 import { SPACE } from '../constants/theme.js';
 import { useScreenResult } from '../contexts/ScreenResultContext.js';
 import { searchAccounts } from '../core/accounts/search.js';
 import { listTwinCandidates } from '../core/accounts/twins.js';
 import { useAccount, useAccounts } from '../hooks/useCoreState.js';
-import { getAccountName, joinDetails } from '../utils/formatText.js';
 
 export default function AccountChooser() {
   const { t } = useTranslation();
@@ -29,14 +27,7 @@ export default function AccountChooser() {
   );
 
   const renderAccount = ({ item: account }) => (
-    <ListCard>
-      <Row
-        leading={<Avatar name={getAccountName(t, account)} />}
-        label={getAccountName(t, account)}
-        description={joinDetails(account.host, account.login)}
-        onPress={() => returnResult(account.id)}
-      />
-    </ListCard>
+    <AccountListRow account={account} onPress={() => returnResult(account.id)} />
   );
 
   return (

@@ -1,6 +1,7 @@
 // A one-shot timer that also fires while the app is in the background.
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
+
 import { SECOND_MS } from '../constants/timings.js';
 import { appState } from './appState.js';
 

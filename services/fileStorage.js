@@ -1,5 +1,6 @@
 // Key-value storage with one file per key, in the documents directory.
 import { Directory, File, Paths } from 'expo-file-system';
+
 import { deleteIfExists } from './deleteIfExists.js';
 
 const directory = new Directory(Paths.document, 'vault');

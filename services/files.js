@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+
 import {
   documentCacheDirectory,
   exportCacheDirectory,

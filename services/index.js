@@ -7,6 +7,7 @@ export { clock } from './clock.js';
 export { files } from './files.js';
 export { fileStorage } from './fileStorage.js';
 export { keystore } from './keystore.js';
+export { links } from './links.js';
 export { network } from './network.js';
 export { photos } from './photos.js';
 export { random } from './random.js';

@@ -1,6 +1,7 @@
 // Reads QR codes from photos chosen in the system picker, which needs no library permission.
 import { scanFromURLAsync } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+
 import { photoCacheDirectory } from './cacheDirectories.js';
 import { deleteIfExists } from './deleteIfExists.js';
 

@@ -1,6 +1,7 @@
 // Hides the app from screenshots, screen recordings and the app switcher.
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
+
 import { appState } from './appState.js';
 
 const MAX_BLUR_INTENSITY = 1;

@@ -9,7 +9,9 @@ import { usePalette } from '../../contexts/AppearanceContext.js';
 const TAB_BAR_HEIGHT = 56;
 const TABS = [
   { name: 'index', titleKey: 'accounts.title', icon: 'key-outline' },
+  { name: 'activity', titleKey: 'activity.title', icon: 'time-outline' },
   { name: 'generator', titleKey: 'generator.title', icon: 'dice-outline' },
+  { name: 'settings', titleKey: 'settings.title', icon: 'settings-outline' },
 ];
 
 export default function TabsLayout() {

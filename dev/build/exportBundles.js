@@ -1,13 +1,16 @@
 // `npm run build`: exports the Android and iOS Hermes bundles to dist/ and checks their contents.
 import { execFileSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+
 import { findBundleViolations } from './bundleRules.js';
+import { collectLicences } from './licences.js';
 
 const PLATFORMS = ['android', 'ios'];
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
+const LICENCES_PATH = path.join(PROJECT_DIRECTORY, 'assets/licences.json');
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 function exportBundles() {
@@ -41,7 +44,18 @@ function describeBundle(platform) {
   };
 }
 
+/** Rewrites the list that the About screen shows, and returns whether it was out of date. */
+function updateLicences() {
+  const sourcePaths = PLATFORMS.flatMap((platform) => describeBundle(platform).sourcePaths);
+  const text = `${JSON.stringify(collectLicences(PROJECT_DIRECTORY, sourcePaths), null, 2)}\n`;
+  if (text === readFileSync(LICENCES_PATH, 'utf8')) return false;
+  writeFileSync(LICENCES_PATH, text);
+  console.log('Updated assets/licences.json. Commit it.');
+  return true;
+}
+
 exportBundles();
+if (updateLicences()) exportBundles();
 for (const platform of PLATFORMS) {
   const bundle = describeBundle(platform);
   const megabytes = (bundle.byteCount / 1e6).toFixed(2);

@@ -1,7 +1,9 @@
 // `npm run icons`: renders the committed PNG files in assets/ from assets/mark.svg.
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+
 import { chromium } from '@playwright/test';
+
 import { getLaunchOptions } from '../../test/browser/support/chromium.js';
 
 const ASSETS_DIRECTORY = path.resolve(import.meta.dirname, '../../assets');

@@ -1,5 +1,6 @@
 // Globals that the app has on a phone and that hermes-engine-cli 0.12 lacks. Add no others.
 import { TextDecoder } from 'expo/src/winter/TextDecoder.ts';
+
 import { decodeBase64, encodeBase64, TextEncoder } from './encoding.js';
 
 const { HermesInternal, print } = globalThis;

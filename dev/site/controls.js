@@ -1,7 +1,9 @@
 // The switches' state, with the routes through which the demo page sets it and the app follows it.
 import { fileURLToPath } from 'node:url';
+
 import express from 'express';
 import QRCode from 'qrcode';
+
 import { DEFAULT_SWITCHES } from './defaults.js';
 
 const DECODER_PATH = fileURLToPath(import.meta.resolve('zxing-wasm/reader/zxing_reader.wasm'));

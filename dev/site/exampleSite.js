@@ -1,6 +1,8 @@
 // example.test: the router from examples/site/ with users, a typed form and simulated failures.
 import { randomUUID } from 'node:crypto';
+
 import express from 'express';
+
 import { REQUEST_TIMEOUT_MS, SECOND_MS } from '../../constants/timings.js';
 import { createMemoryStore } from '../../examples/site/memoryStore.js';
 import { createQrAuthRouter, MAX_BODY_SIZE } from '../../examples/site/qrAuthServer.js';

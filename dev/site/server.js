@@ -1,7 +1,9 @@
 // The demo server: the demo page, its controls and the site that plays example.test.
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+
 import express from 'express';
+
 import { createControls, drawCode } from './controls.js';
 import { DEMO_HOST, LOOPBACK_HOSTS } from './defaults.js';
 import { createExampleSite } from './exampleSite.js';

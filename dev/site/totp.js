@@ -1,5 +1,6 @@
 // The site's TOTP (SHA-1, 6 digits, 30 s), on node:crypto so that it checks the app's independently.
 import { createHmac } from 'node:crypto';
+
 import { base32nopad } from '@scure/base';
 
 export const TOTP_PERIOD_MS = 30_000;

@@ -1,5 +1,6 @@
 // Stand-in camera: a video stream of the picture chosen on the demo page, for expo-camera to decode.
 import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
+
 import { DEMO_ORIGIN, switches } from './support/switches.js';
 
 const FRAME_WIDTH = 750;

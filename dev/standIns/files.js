@@ -1,5 +1,6 @@
 // Stand-in for picked and shared files: the browser's file chooser, and a download as the share sheet.
 import { getDocumentAsync } from 'expo-document-picker';
+
 import { showSystemDialog } from './support/systemDialog.js';
 
 function downloadFile(name, text) {

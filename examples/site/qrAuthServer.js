@@ -1,5 +1,6 @@
 // The server half of QR sign-in and registration: an Express router to copy into a site.
 import { randomBytes } from 'node:crypto';
+
 import express from 'express';
 import QRCode from 'qrcode';
 

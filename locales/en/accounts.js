@@ -1,4 +1,4 @@
-// English text of Accounts, Account detail, Account edit and the Generator.
+// English text of Accounts, Account detail, Account edit, Activity and the Generator.
 export default {
   accounts: {
     title: 'Accounts',
@@ -7,6 +7,8 @@ export default {
     add: 'Add account',
     lockNow: 'Lock now',
     choose: 'Choose an account',
+    count_one: '{{count, number}} account',
+    count_other: '{{count, number}} accounts',
     untitled: 'Untitled',
     pending: 'Pending',
     favourite: 'Favourite',
@@ -15,13 +17,13 @@ export default {
       message: 'Scan an account or two-factor code, or type in your first login.',
       scan: 'Scan code',
       add: 'Add manually',
+      restore: 'Restore a backup or import',
     },
   },
   detail: {
     title: 'Account',
     details: 'Details',
     host: 'Host',
-    otpSettings: 'Code settings',
     otpDigits: '{{digits}} digits',
     otpCounter: 'counter {{counter}}',
     passwordUntil: 'Password until {{date}}',
@@ -47,6 +49,24 @@ export default {
       message:
         'The one-time code and notes of “{{source}}” move into “{{target}}”, leaving one account.',
       confirm: 'Combine accounts',
+    },
+  },
+  otpKey: {
+    show: 'Show two-factor key',
+    identity: 'This key makes all of the account’s future codes.',
+    codeLabel: 'Two-factor setup code',
+    hint: 'Scan this with another authenticator to get the same codes there.',
+    warning: 'Anyone who sees this can make your codes. Show it only to your own device.',
+  },
+  activity: {
+    title: 'Activity',
+    search: 'Search sign-ins',
+    result: 'Result',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    empty: {
+      title: 'No sign-ins yet',
+      message: 'Scan a site’s sign-in code, and it shows up here.',
     },
   },
   edit: {
@@ -81,6 +101,7 @@ export default {
     mode: 'What to generate',
     modes: { password: 'Password', otp: 'Two-factor key' },
     use: { password: 'Use this password', otp: 'Use this key' },
+    useInAccount: 'Use in a new account',
     value: 'Generated value',
     regenerate: 'Regenerate',
     length: 'Length',

@@ -26,6 +26,9 @@ export default {
     copiedSecret_other: 'Copied. The clipboard clears in {{count}} seconds.',
     seconds_one: '{{count}} second',
     seconds_other: '{{count}} seconds',
+    copied: 'Copied.',
+    percent: '{{percent}}%',
+    keepOpen: 'This can take a little while. Keep Scanlatch open.',
     missing: 'This is no longer here',
     goToAccounts: 'Go to Accounts',
     noMatches: { title: 'No matches', message: 'Check the spelling, or try fewer words.' },
@@ -54,6 +57,8 @@ export default {
     otpAlgorithm: 'Algorithm',
     otpPeriod: 'Period in seconds',
     otpCounter: 'Counter',
+    passphrase: 'Passphrase',
+    repeatedPassphrase: 'Repeat passphrase',
     other: 'Other details',
   },
   otp: {
@@ -64,6 +69,11 @@ export default {
     show: 'Show code',
     showNext: 'Show the next code',
     types: { totp: 'Time-based', hotp: 'Counter-based', steam: 'Steam' },
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Scanlatch stopped and locked your vault. Everything you saved is still there.',
+    restart: 'Restart',
   },
   results: {
     ok: 'Signed in',

@@ -21,6 +21,7 @@ export default {
   biometricCancelled: 'Your fingerprint wasn’t confirmed.',
   biometricChanged:
     'This phone’s fingerprints have changed, so fingerprint unlock is off. Use your PIN.',
+  biometricUnavailable: 'Add a fingerprint or face in your phone’s settings first.',
   ownerNotConfirmed: 'The phone’s own lock wasn’t confirmed, so nothing was erased.',
 
   httpRefused:
@@ -38,6 +39,7 @@ export default {
   passphraseMismatch: 'The two passphrases are different.',
   shareFailed: 'The backup couldn’t be written. Free up some space on the phone and try again.',
 
+  notTransferCode: 'This code isn’t part of the transfer. Show the next transfer code.',
   notOtpCode: 'This isn’t a two-factor setup code. Try another one.',
   clipboardEmpty: 'There’s nothing to paste. Copy a code’s text first.',
   noCodeInPhoto_one: 'No QR code was found in {{count}} photo. Try a sharper one.',

@@ -13,7 +13,7 @@ export default {
     },
     backup: {
       title: 'Only a backup survives a lost phone',
-      message: 'There is no cloud copy. Export a backup and keep it somewhere else.',
+      message: 'The vault opens only on this phone. Export a backup and keep it somewhere else.',
     },
     biometrics: {
       title: 'Unlock with your fingerprint?',
@@ -30,6 +30,7 @@ export default {
     repeat: { title: 'Repeat your PIN', message: 'Enter the same digits once more.' },
     digitCount_one: '{{count}} digit entered',
     digitCount_other: '{{count}} digits entered',
+    confirmIdentity: 'Confirm it’s you',
     erase: 'Erase last digit',
     useBiometrics: 'Use fingerprint',
     lockedOut: 'Too many wrong PINs. Try again in {{time}}.',
@@ -40,6 +41,19 @@ export default {
     unlock: 'Unlock',
     biometricPrompt: 'Unlock Scanlatch',
     enablePrompt: 'Turn on fingerprint unlock',
+  },
+  pinPractice: {
+    reminder: 'Still know your PIN?',
+    title: 'Practise your PIN',
+    message: 'You’ll need it if your fingerprint ever stops working.',
+    start: 'Practise',
+    done: 'That’s the one.',
+    forgotten: {
+      action: 'I’ve forgotten it',
+      title: 'Export a backup now',
+      message:
+        'Your fingerprint can still make a backup. Once it’s safe, lock the app, choose “Forgot PIN?” to start over with a new PIN, and import it.',
+    },
   },
   forgotPin: {
     title: 'Forgot PIN?',
@@ -73,6 +87,7 @@ export default {
   },
   damage: {
     title: 'Part of your vault can’t be read',
+    restore: 'Import a backup',
     pagesLost_one:
       '{{count}} account is damaged and has been left untouched. The rest work as usual. Import a backup to get it back.',
     pagesLost_other:

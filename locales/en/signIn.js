@@ -1,4 +1,4 @@
-// English text of the Scanner, Sign-in confirm and the Offline panel.
+// English text of the Scanner, Sign-in confirm, the Offline panel and Register.
 export default {
   scanner: {
     title: 'Scanner',
@@ -86,6 +86,33 @@ export default {
       unreachable: 'The site couldn’t be reached.',
       offline: 'This phone is offline, so nothing was sent.',
     },
+  },
+  register: {
+    title: 'Register',
+    question: 'Create an account on this site? Go on only if you opened its page yourself.',
+    displayName: 'Display name',
+    optional: 'This site doesn’t ask for one.',
+    add: { password: 'Add a password', otp: 'Add a two-factor key' },
+    generate: { password: 'Generate another password', otp: 'Generate another key' },
+    alreadySaved:
+      'You already have an account with this login here. It stays as it is, and this adds a second one.',
+    reusesSecrets:
+      'This finishes your pending registration, with the secrets that were saved for it.',
+    success: {
+      title: 'Account created',
+      message: 'It’s in your vault. Scan the sign-in code at {{host}} to use it.',
+    },
+    pending: {
+      title: 'Saved as pending',
+      message: '{{host}} hasn’t confirmed the account. Its secrets are safe in your vault.',
+    },
+    unconfirmed: 'The site hasn’t confirmed this account.',
+    resendHint: 'Resend uses the same secrets, so it’s safe to try again.',
+    mayExist:
+      'The account may already exist, so try signing in with it. If that fails, scan a fresh registration code. The same secrets are used.',
+    resend: 'Resend',
+    scanFresh: 'Scan a fresh code',
+    viewAccount: 'View account',
   },
   offline: {
     title: 'Offline sign-in',

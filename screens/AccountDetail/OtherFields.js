@@ -1,13 +1,16 @@
 // The fields besides the credentials: addresses, the OTP key, notes, dates and previous passwords.
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../components/Card.js';
+import { Row } from '../../components/Row.js';
 import { SecretRow } from '../../components/SecretRow.js';
 import { Section } from '../../components/Section.js';
 import { ValueRow } from '../../components/ValueRow.js';
 import { useCopySecret } from '../../hooks/useCopySecret.js';
 import { formatDateTime } from '../../utils/formatDate.js';
 import { joinDetails } from '../../utils/formatText.js';
+import { getOtpKeyRoute } from '../../utils/routes.js';
 
 const TEXT_FIELDS = ['host', 'loginUrl', 'otherHosts', 'endpoint', 'notes'];
 const DATE_FIELDS = ['lastUsedAt', 'updatedAt', 'createdAt'];
@@ -39,7 +42,14 @@ export function OtherFields({ account }) {
               onCopy={copySecret}
             />
           ))}
-          {otp && <ValueRow label={t('detail.otpSettings')} value={describeOtp(t, otp)} />}
+          {otp && (
+            <Row
+              icon="qr-code-outline"
+              label={t('otpKey.show')}
+              description={describeOtp(t, otp)}
+              onPress={() => router.navigate(getOtpKeyRoute(account.id))}
+            />
+          )}
         </RowGroup>
       </Section>
       {previousPasswords.length > 0 && (

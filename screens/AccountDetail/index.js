@@ -11,6 +11,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useAccount } from '../../hooks/useCoreState.js';
 import { History } from './History.js';
 import { OtherFields } from './OtherFields.js';
+import { PendingSection } from './PendingSection.js';
 import { SummaryCard } from './SummaryCard.js';
 
 export default function AccountDetail() {
@@ -35,6 +36,7 @@ export default function AccountDetail() {
   return (
     <Page title={t('detail.title')} action={favouriteButton}>
       <SummaryCard account={account} />
+      <PendingSection account={account} />
       <CredentialsCard account={account} />
       <OtherFields account={account} />
       <History accountId={accountId} />

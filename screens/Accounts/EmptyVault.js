@@ -25,6 +25,12 @@ export function EmptyVault() {
         label={t('accounts.empty.add')}
         onPress={() => router.navigate(getEditRoute())}
       />
+      <Button
+        variant="plain"
+        icon="download-outline"
+        label={t('accounts.empty.restore')}
+        onPress={() => router.navigate('/import')}
+      />
     </StatusPanel>
   );
 }

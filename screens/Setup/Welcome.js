@@ -2,13 +2,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppMark } from '../../components/AppMark.js';
+import { AppIdentity } from '../../components/AppMark.js';
 import { Button } from '../../components/Button.js';
 import { RowGroup } from '../../components/Card.js';
 import { Column } from '../../components/Layout.js';
 import { Page } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
 
 const FEATURES = [
   { name: 'scan', icon: 'scan-outline', tone: 'accent' },
@@ -21,15 +20,7 @@ export default function Welcome({ onStart }) {
   return (
     <Page onBack={null} footer={<Button label={t('setup.start')} onPress={onStart} />}>
       <Column gap="xxl" style={styles.content}>
-        <Column gap="sm" style={styles.identity}>
-          <AppMark size={88} />
-          <Text variant="tabTitle" role="heading">
-            {t('common.appName')}
-          </Text>
-          <Text tone="secondaryText" isCentered>
-            {t('setup.tagline')}
-          </Text>
-        </Column>
+        <AppIdentity caption={t('setup.tagline')} />
         <RowGroup>
           {FEATURES.map(({ name, ...tile }) => (
             <Row
@@ -47,5 +38,4 @@ export default function Welcome({ onStart }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
-  identity: { alignItems: 'center' },
 });

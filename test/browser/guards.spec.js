@@ -1,6 +1,8 @@
 // The guards detect what they exist to detect. Uses the plain `test`, to which no guard applies.
 import { EventEmitter } from 'node:events';
+
 import { expect, test } from '@playwright/test';
+
 import { findViolations, watchContext } from './support/guards.js';
 
 test('a console error is recorded', async ({ context, page }) => {

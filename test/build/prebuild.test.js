@@ -3,8 +3,10 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
 import plist from '@expo/plist';
 import { AndroidConfig, XML } from 'expo/config-plugins';
+
 import packageLock from '../../package-lock.json';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');

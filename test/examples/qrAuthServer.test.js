@@ -1,6 +1,8 @@
 // The rules of the example server module, against a real HTTP server on loopback.
 import { once } from 'node:events';
+
 import express from 'express';
+
 import { MINUTE_MS } from '../../constants/timings.js';
 import { parseScannedCode } from '../../core/codes/parse.js';
 import { generateTotp } from '../../dev/site/totp.js';

@@ -1,6 +1,8 @@
 // The background timer in a build that has its native module.
 import './native/install.js';
+
 import { Platform } from 'react-native';
+
 import { backgroundTimer } from '../../services/index.js';
 import { advanceNativeTime, flushPromises, setAppState } from './native/lifecycle.js';
 import { phone } from './native/phone.js';

@@ -1,6 +1,8 @@
 // The biometrics adapter.
 import './native/install.js';
+
 import { Platform } from 'react-native';
+
 import { biometrics } from '../../services/index.js';
 import { phone } from './native/phone.js';
 

@@ -1,7 +1,7 @@
 // Core's rules over the real adapters, where correctness depends on both.
-import { listAppFiles } from './native/install.js';
 import * as services from '../../services/index.js';
 import { createUnlockedCore, restartAndUnlock, startCore } from '../support/createTestCore.js';
+import { listAppFiles } from './native/install.js';
 import { advanceNativeTime, setAppState } from './native/lifecycle.js';
 import { phone } from './native/phone.js';
 

@@ -1,6 +1,8 @@
 // The keystore adapter.
 import './native/install.js';
+
 import { WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
+
 import { biometrics, keystore } from '../../services/index.js';
 import { phone } from './native/phone.js';
 

@@ -1,9 +1,11 @@
 // The release entry, with its real adapters and expo/fetch over mocked native modules.
 import './native/install.js';
+
 import { fireEvent, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { getMockContext } from 'expo-router/testing-library';
 import { AppRegistry } from 'react-native';
+
 import { TEST_PIN } from '../support/createTestCore.js';
 import { phone } from './native/phone.js';
 import { createBarcode } from './native/pickers.js';

@@ -1,7 +1,9 @@
 // The screen privacy adapter.
 import './native/install.js';
+
 import { allowScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
+
 import { screenPrivacy } from '../../services/index.js';
 import { flushPromises, setAppState } from './native/lifecycle.js';
 import { phone } from './native/phone.js';

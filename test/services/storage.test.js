@@ -1,6 +1,8 @@
 // The two key-value stores.
 import './native/install.js';
+
 import { File } from 'expo-file-system';
+
 import { fileStorage, storage } from '../../services/index.js';
 
 describe.each([

@@ -1,6 +1,8 @@
 // The adapters that wrap a single system call.
 import './native/install.js';
+
 import { Linking } from 'react-native';
+
 import {
   appState,
   clipboard,

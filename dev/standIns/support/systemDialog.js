@@ -1,6 +1,7 @@
 // Dialogs that the phone's operating system would draw, placed outside the app's React tree.
-import { createObservable } from '../../../core/observable.js';
 import './system.css';
+
+import { createObservable } from '../../../core/observable.js';
 
 // appState is the state that the open dialog puts the app in, or null when none is open.
 export const systemDialog = createObservable({ appState: null });

@@ -1,5 +1,6 @@
 // What a browser test does to the app and to the simulated phone around it.
 import { expect } from '@playwright/test';
+
 import { drawCode } from '../../../dev/site/controls.js';
 import { TEST_PIN } from '../../support/createTestCore.js';
 import { TEST_ACCOUNT } from './seedVault.js';

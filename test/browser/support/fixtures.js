@@ -1,5 +1,6 @@
 // The `test` that browser tests import: a demo server per test, the app driver and the guards.
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
+
 import { startDemoServer } from '../../../dev/site/server.js';
 import { AppDriver } from './AppDriver.js';
 import { expectAccessible, watchContext } from './guards.js';

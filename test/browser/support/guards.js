@@ -1,6 +1,7 @@
 // The checks that apply to every browser test: console errors, outside requests and accessibility.
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+
 import { LOOPBACK_HOSTS } from '../../../dev/site/defaults.js';
 
 // react-native-circular-progress passes this attribute to the DOM, and React reports it.

@@ -1,6 +1,7 @@
 // Installs the mocked native modules beneath the libraries' real JavaScript. Import this first.
 import { Paths } from 'expo-file-system';
 import { AppState, NativeModules } from 'react-native';
+
 import { addAppStateListener, RNBackgroundTimer, setAppState } from './lifecycle.js';
 import { resetPhone } from './phone.js';
 import {

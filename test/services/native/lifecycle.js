@@ -1,5 +1,6 @@
 // Mocks of AppState and of react-native-background-timer's native module, which has its own clock.
 import { AppState, DeviceEventEmitter } from 'react-native';
+
 import { phone } from './phone.js';
 
 export function addAppStateListener(eventName, listener) {

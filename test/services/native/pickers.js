@@ -1,6 +1,7 @@
 // Mocks of the native pickers, photo decoder and share sheet, over Expo's own file system mock.
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+
 import { phone } from './phone.js';
 
 const IS_IOS = Platform.OS === 'ios';

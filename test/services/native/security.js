@@ -1,5 +1,6 @@
 // Mocks of expo-secure-store's and expo-local-authentication's Swift and Kotlin modules.
 import { Platform } from 'react-native';
+
 import { phone } from './phone.js';
 
 const IS_IOS = Platform.OS === 'ios';

@@ -1,6 +1,8 @@
 // Mocks of the native modules for storage, the clipboard, randomness, the screen and the network.
 import { randomFillSync } from 'node:crypto';
+
 import { Platform } from 'react-native';
+
 import { phone } from './phone.js';
 
 export const RNCAsyncStorage = {

@@ -1,0 +1,2 @@
+// The Activity route.
+export { default } from '../../screens/Activity.js';

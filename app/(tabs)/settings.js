@@ -1,0 +1,2 @@
+// The Settings route.
+export { default } from '../../screens/Settings/index.js';

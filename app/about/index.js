@@ -1,0 +1,2 @@
+// The About route.
+export { default } from '../../screens/About.js';

@@ -1,0 +1,2 @@
+// The licences route.
+export { default } from '../../screens/Licences.js';

@@ -1,0 +1,2 @@
+// The OTP key route.
+export { default } from '../../screens/OtpKey.js';

@@ -1,0 +1,2 @@
+// The Backup route.
+export { default } from '../screens/Backup.js';

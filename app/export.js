@@ -1,0 +1,2 @@
+// The Export route.
+export { default } from '../screens/Export/index.js';

@@ -1,0 +1,2 @@
+// The export guide route.
+export { default } from '../../screens/Import/Guide.js';

@@ -1,0 +1,2 @@
+// The Import route.
+export { default } from '../../screens/Import/index.js';

@@ -1,0 +1,2 @@
+// The Integration info route.
+export { default } from '../screens/IntegrationInfo.js';

@@ -1,0 +1,2 @@
+// The PIN practice route.
+export { default } from '../screens/PinPractice.js';

@@ -1,0 +1,2 @@
+// The Register route.
+export { default } from '../screens/Register/index.js';

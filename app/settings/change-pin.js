@@ -1,0 +1,2 @@
+// The Change PIN route.
+export { default } from '../../screens/Settings/ChangePin.js';

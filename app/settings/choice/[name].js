@@ -1,0 +1,2 @@
+// The setting-with-choices route.
+export { default } from '../../../screens/Settings/Choice.js';

@@ -1,0 +1,2 @@
+// The fingerprint setting route.
+export { default } from '../../screens/Settings/ToggleBiometrics.js';

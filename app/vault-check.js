@@ -1,0 +1,2 @@
+// The Vault check route.
+export { default } from '../screens/VaultCheck.js';

@@ -1,0 +1,22 @@
+// A list card that names an account and shows none of its secrets.
+import { useTranslation } from 'react-i18next';
+
+import { getAccountName, joinDetails } from '../utils/formatText.js';
+import { Avatar } from './Avatar.js';
+import { ListCard } from './List.js';
+import { Row } from './Row.js';
+
+export function AccountListRow({ account, onPress }) {
+  const { t } = useTranslation();
+  const name = getAccountName(t, account);
+  return (
+    <ListCard>
+      <Row
+        leading={<Avatar name={name} />}
+        label={name}
+        description={joinDetails(account.host, account.login)}
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,28 @@
+// Turns fingerprint unlock on or off after the PIN. Turning it off without knowing the PIN would lose the vault.
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PinEntry } from '../../components/PinEntry.js';
+import { useCore } from '../../contexts/CoreContext.js';
+
+export default function ToggleBiometrics() {
+  const { t } = useTranslation();
+  const { lock, settings } = useCore();
+  const [isTurningOn] = useState(() => !settings.getState().biometricEnabled);
+
+  async function applyChange(pin) {
+    await lock.verifyPin(pin);
+    await (isTurningOn ? lock.enableBiometrics(t('lock.enablePrompt')) : lock.disableBiometrics());
+    router.back();
+  }
+
+  return (
+    <PinEntry
+      title={t('pin.confirmIdentity')}
+      message={t(isTurningOn ? 'settings.biometrics.turnOn' : 'settings.biometrics.turnOff')}
+      onSubmit={applyChange}
+      onBack={router.back}
+    />
+  );
+}
