@@ -6,7 +6,7 @@ const PLACEHOLDER_DATE = '1970-01-01T00:00:00.000Z';
 
 /** Returns the complete fields without `id` and without any date that `fields` lacks. */
 export function parseAccountFields(fields) {
-  const { id, createdAt, updatedAt, lastUsedAt, ...account } = parseAccount({
+  const { id, createdAt, updatedAt, ...account } = parseAccount({
     createdAt: PLACEHOLDER_DATE,
     updatedAt: PLACEHOLDER_DATE,
     ...fields,
@@ -14,6 +14,5 @@ export function parseAccountFields(fields) {
   });
   if ('createdAt' in fields) account.createdAt = createdAt;
   if ('updatedAt' in fields) account.updatedAt = updatedAt;
-  if ('lastUsedAt' in fields) account.lastUsedAt = lastUsedAt;
   return account;
 }

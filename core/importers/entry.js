@@ -1,4 +1,5 @@
 // Converts an entry, the shape that every source maps its records onto, to account fields.
+import { MAX_FIELD_LENGTH } from '../../constants/limits.js';
 import { AppError } from '../errors.js';
 import { parseAccountFields } from './accountFields.js';
 import { readEntryAddresses } from './entryAddresses.js';
@@ -18,6 +19,16 @@ function resolveNames(entry, key) {
   const issuer = toTrimmedText(entry.issuer) || key.issuer || title;
   const serviceName = issuer || accountName;
   return { title: title || serviceName, login: accountName || issuer, urls: [serviceName] };
+}
+
+/**
+ * The schema would take half of an import's time. convertEntry builds well-typed fields, so only a
+ * length or the source's own `previousPasswords` can be invalid.
+ */
+function assertValidFields(fields) {
+  if (fields.previousPasswords || JSON.stringify(fields).length > MAX_FIELD_LENGTH) {
+    parseAccountFields(fields);
+  }
 }
 
 /**
@@ -51,6 +62,7 @@ export function convertEntry(entry) {
     password: toText(entry.password),
     notes: notes.replace(/\r\n?/g, '\n'),
     otp: key.otp,
+    status: 'active',
   };
   if (!fields.title && !fields.password && !fields.notes && !fields.otp) {
     throw new AppError('emptyEntry');
@@ -59,5 +71,11 @@ export function convertEntry(entry) {
   if (groups.length > 0) fields.group = groups[0];
   if (entry.favourite === true) fields.favourite = true;
   if (entry.previousPasswords?.length > 0) fields.previousPasswords = entry.previousPasswords;
-  return { account: parseAccountFields(fields), hasUnusableOtp: key.unusableText !== undefined };
+  assertValidFields(fields);
+  return { account: fields, hasUnusableOtp: key.unusableText !== undefined };
+}
+
+/** Returns an entry that is named by its `line` number, since its text may be a secret. */
+export function createSkippedLine(line, skipReason) {
+  return { title: `#${line}`, skipReason, skipParams: { line } };
 }

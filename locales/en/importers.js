@@ -30,6 +30,7 @@ export default {
 
     csvRowMismatch:
       'Line {{line}} doesn’t have the same columns as the header. If a value has a comma or semicolon in it, put it in quotation marks.',
+    csvRowAboveHeader: 'Line {{line}} is above the row of column names. Move it below that row.',
     unreadableLine: 'Line {{line}} isn’t a two-factor link.',
     unreadableEntry: 'This entry is damaged, or has a form that Scanlatch doesn’t know.',
     emptyEntry: 'This entry is empty.',

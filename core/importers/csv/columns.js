@@ -32,8 +32,8 @@ const COLUMNS_BY_NAME = new Map(
 // A column with one of `names` fills `field` when no other column does, and the header has another
 // column for one of the fields in `beside`. So "Account" is the login in "Site, Account, Password".
 const AMBIGUOUS_COLUMNS = [
-  { names: ['site', 'website'], field: 'title', beside: ['url'] },
   { names: ['account', 'accountname'], field: 'login', beside: ['title', 'url'] },
+  { names: ['site', 'website'], field: 'title', beside: ['url'] },
 ];
 
 /** Ignores case, spacing and punctuation. */
@@ -46,10 +46,7 @@ function normalizeColumnName(label) {
 
 function createColumn(label, index) {
   const name = normalizeColumnName(label);
-  const exactColumn = COLUMNS_BY_NAME.get(name);
-  // "Password (old)" is the password only when the header has no better column.
-  const hintedColumn = COLUMNS_BY_NAME.get(normalizeColumnName(label.split('(')[0]));
-  const { field, rank } = exactColumn ?? { field: hintedColumn?.field, rank: COLUMNS_BY_NAME.size };
+  const { field, rank = COLUMNS_BY_NAME.size } = COLUMNS_BY_NAME.get(name) ?? {};
   return { index, label: label.trim(), name, field, rank };
 }
 
@@ -57,6 +54,11 @@ function createColumn(label, index) {
 export function mapColumns(headerCells) {
   const columns = headerCells.map(createColumn);
   const hasField = (field) => columns.some((column) => column.field === field);
+  for (const column of columns) {
+    // "Password (old)" is the password only when no other column is.
+    const { field } = COLUMNS_BY_NAME.get(normalizeColumnName(column.label.split(/[(/]/)[0])) ?? {};
+    if (field && !column.field && !hasField(field)) column.field = field;
+  }
   for (const { names, field, beside } of AMBIGUOUS_COLUMNS) {
     const column = columns.find(({ name }) => names.includes(name));
     const hasNeighbour = columns.some((other) => other !== column && beside.includes(other.field));

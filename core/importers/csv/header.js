@@ -1,9 +1,10 @@
 // Finds the header row and the delimiter of a CSV file, below any title rows.
 import Papa from 'papaparse';
 
+import { isFilled } from '../text.js';
 import { mapColumns, scoreHeader } from './columns.js';
 
-const DELIMITERS = [',', ';', '\t', '|', ':'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_HINT = /^"?sep=(.)/i;
 const MAX_TITLE_LINES = 50;
 const MAX_SEARCH_LENGTH = 65_536;
@@ -14,12 +15,12 @@ function detectNewline(text) {
   return /\r{0,2}\n|\r/.exec(text)?.[0] === '\r' ? '\r' : '\n';
 }
 
-/** Returns `{ offset, text }` of the first lines that hold more than delimiters. */
+/** Returns `{ line, offset, text }` of the first lines that hold more than delimiters. */
 function getLeadingLines(text, newline) {
   const lines = [];
   let offset = 0;
-  for (const lineText of text.slice(0, MAX_SEARCH_LENGTH).split(newline)) {
-    if (/[^\s,;|"]/.test(lineText)) lines.push({ offset, text: lineText });
+  for (const [index, lineText] of text.slice(0, MAX_SEARCH_LENGTH).split(newline).entries()) {
+    if (/[^\s,;|"]/.test(lineText)) lines.push({ line: index + 1, offset, text: lineText });
     if (lines.length > MAX_TITLE_LINES) break;
     offset += lineText.length + newline.length;
   }
@@ -36,29 +37,34 @@ function readHeaderCandidate(text, offset, delimiters, newline) {
   return candidates.reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
 }
 
-/** In "name, login, password", the space belongs to the delimiter if the next line has it too. */
-function getPaddedDelimiter({ cells, delimiter }, nextLine) {
-  const before = cells.slice(0, -1).every((cell) => cell.endsWith(' ')) ? ' ' : '';
-  const after = cells.slice(1).every((cell) => cell.startsWith(' ')) ? ' ' : '';
-  const paddedDelimiter = `${before}${delimiter}${after}`;
-  return nextLine?.text.includes(paddedDelimiter) ? paddedDelimiter : delimiter;
+/** A title fills few of the columns. A line that fills most of them can be an account. */
+function resemblesDataRow(lineText, { delimiter, columns }) {
+  const cells = lineText.split(delimiter);
+  const filledCount = cells.filter((cell) => isFilled(cell.replace(/"/g, ''))).length;
+  return cells.length >= columns.length && filledCount > columns.length / 2;
 }
 
-/** Returns `{ offset, delimiter, newline, columns }`, or null when `text` has no header. */
+/**
+ * Returns `{ line, offset, delimiter, newline, cells, columns, dataLinesAbove }`, or null when
+ * `text` has no header. Lines are numbered from 1.
+ */
 export function findHeader(text) {
   const newline = detectNewline(text);
   const hintedDelimiter = DELIMITER_HINT.exec(text)?.[1];
   const delimiters = hintedDelimiter ? [hintedDelimiter, ...DELIMITERS] : DELIMITERS;
   const lines = getLeadingLines(text, newline);
-  const readCandidate = (line) => readHeaderCandidate(text, line.offset, delimiters, newline);
+  const readCandidate = ({ offset }) => readHeaderCandidate(text, offset, delimiters, newline);
 
-  for (const [index, line] of lines.entries()) {
-    const header = readCandidate(line);
+  for (const [index, { line }] of lines.entries()) {
+    const header = readCandidate(lines[index]);
     const nextLine = lines[index + 1];
     // A title such as "Passwords, notes" scores lower than the header below it.
     if (header.score === 0 || (nextLine && readCandidate(nextLine).score > header.score)) continue;
-    const { offset, columns } = header;
-    return { offset, delimiter: getPaddedDelimiter(header, nextLine), newline, columns };
+    const dataLinesAbove = lines
+      .slice(0, index)
+      .filter((above) => resemblesDataRow(above.text, header))
+      .map((above) => above.line);
+    return { ...header, line, dataLinesAbove };
   }
   return null;
 }

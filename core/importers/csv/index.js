@@ -1,6 +1,8 @@
 // The one CSV reader, for every password manager and for a person's own spreadsheet.
+import { createSkippedLine } from '../entry.js';
 import { selectDialect } from './dialects.js';
 import { findHeader } from './header.js';
+import { removePadding } from './padding.js';
 import { createAlignmentCheck, parseRows } from './rows.js';
 
 const TRUE_VALUE = /^(?:1|true|yes|y|x|\*|★|⭐|✓|sí|si|verdadero|ja|wahr|oui|vrai)$/i;
@@ -27,7 +29,8 @@ function readCells(cells, columnsByRank) {
 
 function readTable(text, header, dialect) {
   const { excludedColumns = [], convertText, reviseEntry, unnamedColumnCount } = dialect;
-  const rows = parseRows(convertText?.(text) ?? text, header);
+  const tableText = text.slice(header.offset);
+  const rows = parseRows(removePadding(convertText?.(tableText) ?? tableText, header), header);
   const isMisaligned = createAlignmentCheck(rows, header, unnamedColumnCount);
   const indexesByName = new Map(header.columns.map(({ name, index }) => [name, index]));
   const columnsByRank = header.columns
@@ -35,13 +38,14 @@ function readTable(text, header, dialect) {
     .sort((first, second) => first.rank - second.rank || first.index - second.index);
 
   function toEntry({ cells, line }) {
+    if (line < header.line) return createSkippedLine(line, 'csvRowAboveHeader');
     const entry = readCells(cells, columnsByRank);
     if (isMisaligned(cells))
       return { ...entry, skipReason: 'csvRowMismatch', skipParams: { line } };
     const getCell = (name) => cells[indexesByName.get(name)] ?? '';
     return Object.assign(entry, reviseEntry?.(entry, getCell));
   }
-  return { records: rows, toEntry };
+  return { records: [...header.dataLinesAbove.map((line) => ({ line })), ...rows], toEntry };
 }
 
 export function identifyCsv(text) {

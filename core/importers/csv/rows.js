@@ -6,6 +6,10 @@ import { AppError } from '../../errors.js';
 import { isFilled } from '../text.js';
 
 const SINGLE_LINE_FIELDS = ['title', 'url', 'login', 'password'];
+// Nothing, or the rule or code fence of a Markdown table.
+const BLANK_CELL = /^(?::?-{3,}:?|```)?$/;
+
+const isBlankCell = (cell) => BLANK_CELL.test(cell.trim());
 
 function countOccurrences(text, character, start, end) {
   let count = 0;
@@ -36,16 +40,15 @@ function hasMergedRows(cells, { columns, delimiter, newline }) {
 }
 
 /**
- * Returns `{ cells, line }` for each filled row below `header`, and stops one row past the account
- * limit. A misplaced quote throws, because the rows after it cannot be told apart.
+ * Returns `{ cells, line }` for each data row of `text`, which starts with `header`. Stops one row
+ * past the account limit. A misplaced quote throws, because the rows after it cannot be told apart.
  */
-export function parseRows(fileText, header) {
-  const { offset, delimiter, newline, columns } = header;
-  const text = fileText.slice(offset);
+export function parseRows(text, header) {
+  const { delimiter, newline, columns } = header;
   const isRepeatedHeader = (cells) =>
     columns.every(({ label, index }) => cells[index]?.trim() === label);
   const rows = [];
-  let line = 1 + countOccurrences(fileText, newline, 0, offset);
+  let { line } = header;
   let rowStart = 0;
 
   function addRow({ data: cells, errors, meta }, parser) {
@@ -54,7 +57,7 @@ export function parseRows(fileText, header) {
       throw new AppError('csvQuoteError', { line });
     }
     trimLineEnding(cells, text, meta.cursor);
-    if (rowStart > 0 && cells.some(isFilled) && !isRepeatedHeader(cells))
+    if (rowStart > 0 && !cells.every(isBlankCell) && !isRepeatedHeader(cells))
       rows.push({ cells, line });
     if (rows.length > MAX_ACCOUNT_COUNT) parser.abort();
     line += lineCount;
@@ -70,14 +73,9 @@ export function createAlignmentCheck(rows, { columns, delimiter }, unnamedColumn
   const columnCount = columns.length + unnamedColumnCount;
   const shortestLength = rows.reduce((length, row) => Math.min(length, row.cells.length), Infinity);
   const secretIndex = columns.findIndex(({ field }) => field === 'password' || field === 'otp');
-  const isPadded = delimiter.length > 1;
 
   return function isMisaligned(cells) {
-    if (cells.length === columnCount) return false;
-    if (cells.length === 1) return true;
-    if (cells.length < columnCount) {
-      return isPadded && cells.some((cell) => cell.includes(delimiter.replace(/ /g, '')));
-    }
+    if (cells.length <= columnCount) return cells.length === 1;
     // Empty cells at the end of every row are harmless. On one row, they can mean that an unquoted
     // delimiter split the password.
     const firstSuspectIndex = cells.length === shortestLength ? columnCount : secretIndex + 1;

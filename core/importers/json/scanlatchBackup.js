@@ -18,7 +18,7 @@ function convertForeignOtp(fields) {
 function convertEntry(record) {
   if (typeof record !== 'object' || Array.isArray(record)) throw new AppError('unreadableEntry');
   const presentFields = Object.entries(record).filter(([, value]) => value !== null);
-  const fields = { lastUsedAt: null, ...Object.fromEntries(presentFields) };
+  const fields = Object.fromEntries(presentFields);
   try {
     return { account: parseAccountFields(fields) };
   } catch (error) {

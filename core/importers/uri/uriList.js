@@ -1,14 +1,16 @@
 // Lists of otpauth://, steam:// and Google Authenticator transfer URIs.
 import { AppError } from '../../errors.js';
+import { createSkippedLine } from '../entry.js';
 import { isTransferUri, parseTransferPart } from './googleTransfer.js';
 import { findMissingParts } from './transferBatches.js';
 import { createUriEntry, hasEnteMetadata } from './uriEntry.js';
 
 const URI_PREFIX = /^(?:(?:apple-)?otpauth|otpauth-migration|steam):\/\//i;
+const URI_ANYWHERE = /(?:otpauth|otpauth-migration|steam):\/\//i;
 // Pasting into a one-line field turns line breaks into spaces.
 const INLINE_SEPARATOR = /[\s,;](?=otpauth(?:-migration)?:\/\/)/i;
 const ENCLOSING_PUNCTUATION = /^["<]|[">]?[,;]?$/g;
-const COMMENT_LINE = /^\s*(?:#|\/\/)/;
+const COMMENT_LINE = /^\s*(?:#|\/\/|```)/;
 const LIST_MARKER = /^(?:[-*•]|\d+[.)])?$/;
 
 const isUriItem = ({ text }) => URI_PREFIX.test(text);
@@ -23,10 +25,6 @@ function splitItems(listText) {
       .map((text) => ({ text: text.trim().replace(ENCLOSING_PUNCTUATION, ''), line: index + 1 }))
       .filter(({ text }) => !LIST_MARKER.test(text));
   });
-}
-
-function createSkippedLine(line, skipReason) {
-  return { title: `#${line}`, skipReason, skipParams: { line } };
 }
 
 /** A record is an entry, or a URI that becomes one inside the time slices. */
@@ -60,6 +58,8 @@ function getFormat(items) {
 }
 
 export function identifyUriList(text) {
+  // A large unrelated file is refused without being split.
+  if (!URI_ANYWHERE.test(text)) return null;
   const items = splitItems(text);
   if (!items.some(isUriItem)) return null;
   return { format: getFormat(items), loadContent: () => readItems(items) };
