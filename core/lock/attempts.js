@@ -57,7 +57,8 @@ export function createAttempts({ settings, fileStorage, clock }) {
   async function reset() {
     failureCount = 0;
     lockoutMs = 0;
-    await didSucceed(saveFailureCount(0));
+    // A full disk may still accept empty files, and a correct PIN must not use up the tokens.
+    if (!(await didSucceed(saveFailureCount(0)))) await didSucceed(tokens.restoreTokens());
   }
 
   /** Counts an attempt, then resolves to the result of `checkPin`, where null means a wrong PIN. */

@@ -1,5 +1,8 @@
 // Decides when time in the background locks the vault.
-import { MINUTE_MS, SYSTEM_UI_GRACE_PERIOD_MS } from '../../constants/timings.js';
+import { MINUTE_MS, SECOND_MS, SYSTEM_UI_GRACE_PERIOD_MS } from '../../constants/timings.js';
+
+// Network time corrects the wall clock by less than this.
+const CLOCK_DRIFT_TOLERANCE_MS = 2 * SECOND_MS;
 
 export function createAutoLock({ settings, clock, onLock }) {
   let systemUiCount = 0;
@@ -16,9 +19,10 @@ export function createAutoLock({ settings, clock, onLock }) {
   function checkTimeAway() {
     const wallMs = clock.getWallTime() - departure.wallTime;
     const monotonicMs = clock.getMonotonicTime() - departure.monotonicTime;
-    const hasExpired = wallMs < 0 || Math.max(wallMs, monotonicMs) >= departure.limitMs;
+    const isClockSetBack = wallMs < Math.max(0, monotonicMs - CLOCK_DRIFT_TOLERANCE_MS);
+    const hasExpired = Math.max(wallMs, monotonicMs) >= departure.limitMs;
     departure = null;
-    if (hasExpired) onLock();
+    if (isClockSetBack || hasExpired) onLock();
   }
 
   function handleAppState(state) {

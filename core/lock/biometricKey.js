@@ -29,14 +29,14 @@ export function createBiometricKey({ biometrics, settings, runWithGracePeriod })
     await didSucceed(biometrics.removeKey());
   }
 
-  /** Prompts, and returns the vault key if its id is one of `acceptedKeyIds`. */
-  async function readVaultKey(promptText, acceptedKeyIds) {
+  /** Prompts, and returns the vault key if `acceptsKeyId` accepts its id. */
+  async function readVaultKey(promptText, acceptsKeyId) {
     const text = await runPrompt(async () => {
       const isUsable = settings.getState().biometricEnabled && (await biometrics.isAvailable());
       return isUsable ? biometrics.readKey(promptText) : null;
     });
     const entry = parseJsonOrNull(text);
-    if (entry && acceptedKeyIds.includes(entry.keyId)) {
+    if (entry && acceptsKeyId(entry.keyId)) {
       return { id: entry.keyId, bytes: decodeBase64(entry.key) };
     }
     await didSucceed(disable());

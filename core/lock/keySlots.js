@@ -1,16 +1,12 @@
 // Keeps the PIN record in two keystore slots. Writes are read back, and the newer slot repairs the older.
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-
 import { didSucceed } from '../async.js';
 import { AppError } from '../errors.js';
 import { parseJsonOrNull } from '../json.js';
+import { computeChecksum } from '../store/checksum.js';
 
 const SLOTS = ['primary', 'secondary'];
 
 // Without a checksum, a damaged record could not be told from a wrong PIN.
-const computeChecksum = (record) => bytesToHex(sha256(utf8ToBytes(JSON.stringify(record))));
-
 const encodeRecord = (record) => JSON.stringify({ record, checksum: computeChecksum(record) });
 
 function decodeRecord(text) {
@@ -33,12 +29,22 @@ export function createKeySlots(keystore) {
     return (await readSlot(slot)) === null;
   }
 
-  /** Returns the newest record, or null when there is none. Rejects when that is unknown. */
-  async function readNewest() {
+  /** Returns the newest record of an accepted key, or null for none. Rejects when that is unknown. */
+  async function readNewest(acceptsKeyId) {
     const texts = await Promise.all(SLOTS.map(readSlot));
-    const records = texts.map(decodeRecord).filter(Boolean);
+    const records = texts
+      .map(decodeRecord)
+      .filter((record) => record && acceptsKeyId(record.keyId));
     if (records.length === 0 && texts.includes(undefined)) throw new AppError('keystoreFailed');
     return records.sort((left, right) => right.generation - left.generation)[0] ?? null;
+  }
+
+  /** Leaves out a slot whose read fails, because it may hold a newer record. */
+  async function repairReadable(record) {
+    for (const slot of SLOTS) {
+      const text = await readSlot(slot);
+      if (text !== undefined && text !== encodeRecord(record)) await writeSlot(slot, record);
+    }
   }
 
   async function repair(record) {
@@ -57,7 +63,7 @@ export function createKeySlots(keystore) {
   async function replace(previousRecord, record) {
     if (await didSucceed(write(record))) return;
     await repair(previousRecord);
-    const newest = await readNewest();
+    const newest = await readNewest((keyId) => keyId === record.keyId);
     if (newest?.generation !== record.generation) throw new AppError('keystoreFailed');
 
     // The rollback failed, so the new PIN stands and the previous one must not survive beside it.
@@ -72,5 +78,5 @@ export function createKeySlots(keystore) {
     }
   }
 
-  return { readNewest, repair, write, replace, clear };
+  return { readNewest, repairReadable, repair, write, replace, clear };
 }

@@ -1,6 +1,7 @@
 // The lock's state machine: starting, then setup, locked, unlocked, keyMissing or unavailable.
 import { Mutex } from 'async-mutex';
 
+import { didSucceed } from '../async.js';
 import { AppError } from '../errors.js';
 import { createObservable } from '../observable.js';
 import { eraseStoredVault, inspectStoredVault } from '../store/storedVault.js';
@@ -54,15 +55,19 @@ export function createLock({ services, settings, replicas, vault }) {
     const opening = vault.open(key);
     setState({ status: 'unlocked' });
     await opening;
+  }
+
+  async function unlockWithPin(pin) {
+    await unlock(() => pinKey.readVaultKey(pin));
     await pinKey.repair();
+    // An interrupted change of the setting can leave the fingerprint's copy of the key behind.
+    if (!settings.getState().biometricEnabled) await biometricKey.clear();
   }
 
   async function detectStatus() {
-    const { exists, keyIds } = await inspectStoredVault(replicas);
+    const { exists, acceptsKeyId } = await inspectStoredVault(replicas);
     if (!exists) return 'setup';
-    const keyId = await pinKey.load();
-    const isMatch = keyId !== null && (keyIds.length === 0 || keyIds.includes(keyId));
-    return isMatch ? 'locked' : 'keyMissing';
+    return (await pinKey.load(acceptsKeyId)) ? 'locked' : 'keyMissing';
   }
 
   async function refreshStatus() {
@@ -70,7 +75,11 @@ export function createLock({ services, settings, replicas, vault }) {
   }
 
   async function initialize() {
-    await settings.load();
+    // Default settings would forget the failed attempts.
+    if (!(await didSucceed(settings.load()))) {
+      setState({ status: 'unavailable' });
+      return;
+    }
     await attempts.load();
     await refreshStatus();
   }
@@ -103,8 +112,8 @@ export function createLock({ services, settings, replicas, vault }) {
   function recoverWithBiometrics(promptText, newPin) {
     assertValidPin(newPin);
     return unlock(async () => {
-      const { keyIds } = await inspectStoredVault(replicas);
-      const key = await biometricKey.readVaultKey(promptText, keyIds);
+      const { acceptsKeyId } = await inspectStoredVault(replicas);
+      const key = await biometricKey.readVaultKey(promptText, acceptsKeyId);
       await pinKey.setPin(key, newPin);
       await attempts.reset();
       return key;
@@ -126,8 +135,7 @@ export function createLock({ services, settings, replicas, vault }) {
     }
   }
 
-  const readBiometricKey = (promptText) =>
-    biometricKey.readVaultKey(promptText, [pinKey.getKeyId()]);
+  const readBiometricKey = (promptText) => biometricKey.readVaultKey(promptText, pinKey.hasKeyId);
 
   function handleAppState(state) {
     autoLock.handleAppState(state);
@@ -145,7 +153,7 @@ export function createLock({ services, settings, replicas, vault }) {
     isBiometricAvailable: biometricKey.isAvailable,
     initialize: defineOperation(['starting', 'unavailable', 'keyMissing'], initialize),
     createVault: defineOperation(['setup'], createVault),
-    unlockWithPin: defineOperation(['locked'], (pin) => unlock(() => pinKey.readVaultKey(pin))),
+    unlockWithPin: defineOperation(['locked'], unlockWithPin),
     unlockWithBiometrics: defineOperation(['locked'], (promptText) =>
       unlock(() => readBiometricKey(promptText)),
     ),

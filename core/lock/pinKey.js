@@ -14,11 +14,11 @@ export function createPinKey({ services, settings, attempts }) {
     return didSucceed(settings.update({ pinHash, pinSalt: record.salt, pinPromptedAt }));
   }
 
-  /** Reads the record, and returns the id of the key that it seals, or null. */
-  async function load() {
-    record = await slots.readNewest();
-    if (record) await slots.repair(record);
-    return record?.keyId ?? null;
+  /** Resolves to whether the keystore holds a record whose key `acceptsKeyId` accepts. */
+  async function load(acceptsKeyId) {
+    record = await slots.readNewest(acceptsKeyId);
+    if (record) await slots.repairReadable(record);
+    return record !== null;
   }
 
   async function setPin(vaultKey, pin) {
@@ -41,8 +41,8 @@ export function createPinKey({ services, settings, attempts }) {
     record = null;
   }
 
-  const getKeyId = () => record?.keyId;
+  const hasKeyId = (keyId) => keyId === record.keyId;
   const repair = () => slots.repair(record);
 
-  return { generateVaultKey, load, getKeyId, setPin, readVaultKey, repair, clear };
+  return { generateVaultKey, load, hasKeyId, setPin, readVaultKey, repair, clear };
 }

@@ -37,15 +37,37 @@ const settingsSchema = v.object({
 
 const parseSettings = (candidate) => v.parse(settingsSchema, { ...candidate });
 
+/** Resolves to the text under each key: null where it is absent, undefined where the read failed. */
+function readTexts(store) {
+  return Promise.all(STORAGE_KEYS.map((key) => store.get(key).catch(() => undefined)));
+}
+
+function parseNewest(texts) {
+  const versions = texts.map((text) => parseSettings(parseJsonOrNull(text)));
+  return versions.sort((left, right) => right.revision - left.revision)[0];
+}
+
 export function createSettings(stores) {
   const { getState, setState, subscribe } = createObservable(parseSettings({}));
   const queue = new Mutex();
 
+  /** Resolves to whether any of `targetStores` accepted the write. */
+  async function writeSettings(targetStores, values) {
+    const key = STORAGE_KEYS[values.revision % STORAGE_KEYS.length];
+    const writes = targetStores.map((store) => didSucceed(store.set(key, JSON.stringify(values))));
+    return (await Promise.all(writes)).includes(true);
+  }
+
+  /** Repairs a store that lacks the newest revision. Rejects when a read fails and none finds any. */
   async function load() {
-    const reads = stores.flatMap((store) => STORAGE_KEYS.map((key) => store.get(key)));
-    const texts = await Promise.all(reads.map((read) => read.catch(() => null)));
-    const versions = texts.map((text) => parseSettings(parseJsonOrNull(text)));
-    setState(versions.sort((left, right) => right.revision - left.revision)[0]);
+    const textsByStore = await Promise.all(stores.map(readTexts));
+    const newest = parseNewest(textsByStore.flat());
+    if (newest.revision === 0 && textsByStore.flat().includes(undefined)) {
+      throw new AppError('storageUnavailable');
+    }
+    setState(newest);
+    const isOutdated = (_, index) => parseNewest(textsByStore[index]).revision < newest.revision;
+    await writeSettings(stores.filter(isOutdated), newest);
   }
 
   /** Rejects, and changes nothing, when neither store accepts the write. */
@@ -53,9 +75,7 @@ export function createSettings(stores) {
     return queue.runExclusive(async () => {
       const revision = getState().revision + 1;
       const next = parseSettings({ ...getState(), ...changes, revision });
-      const key = STORAGE_KEYS[revision % STORAGE_KEYS.length];
-      const writes = stores.map((store) => didSucceed(store.set(key, JSON.stringify(next))));
-      if (!(await Promise.all(writes)).includes(true)) throw new AppError('saveFailed');
+      if (!(await writeSettings(stores, next))) throw new AppError('saveFailed');
       setState(next);
     });
   }
@@ -66,5 +86,5 @@ export function createSettings(stores) {
     return update(parseSettings({ appearance, language, clipboardClearAt }));
   }
 
-  return { getState, subscribe, load, update, reset };
+  return { getState, subscribe, load: () => queue.runExclusive(load), update, reset };
 }

@@ -6,8 +6,20 @@ import { mapInTimeSlices } from '../async.js';
 import { AppError } from '../errors.js';
 
 const TARGET_PAGE_SIZE = 16 * KILOBYTE;
+// Android cannot read back an entry of over 2 MB, and Base64 adds a third.
+const MAX_PAGE_BYTES = MEGABYTE;
 
 const sumField = (pages, field) => pages.reduce((total, page) => total + page[field], 0);
+
+function assertWithinByteLimits(pages) {
+  // One bracket per page is left out, so that the total is the same however the accounts are paged.
+  if (sumField(pages, 'byteCount') - pages.length > MAX_VAULT_BYTES) {
+    throw new AppError('vaultTooLarge', { megabytes: MAX_VAULT_BYTES / MEGABYTE });
+  }
+  if (pages.some((page) => page.byteCount > MAX_PAGE_BYTES)) {
+    throw new AppError('accountTooLarge', { megabytes: MAX_PAGE_BYTES / MEGABYTE });
+  }
+}
 
 async function splitIntoGroups(accounts) {
   const groups = [];
@@ -94,9 +106,7 @@ export function createAccountPages(pageStore) {
 
     const newPages = await mapInTimeSlices(await splitIntoGroups(accounts), encodeGroup);
     const nextPages = [...newPages.map(({ page }) => page), ...keptPages];
-    if (sumField(nextPages, 'byteCount') > MAX_VAULT_BYTES) {
-      throw new AppError('vaultTooLarge', { megabytes: MAX_VAULT_BYTES / MEGABYTE });
-    }
+    assertWithinByteLimits(nextPages);
 
     function apply() {
       pages = nextPages;

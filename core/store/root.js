@@ -2,6 +2,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { parseJsonOrNull } from '../json.js';
+import { computeChecksum } from './checksum.js';
 import { getGeneration, isAccountPageKey, isRootKey, sortNewestFirst } from './entryKeys.js';
 
 const FORMAT_VERSION = 1;
@@ -12,13 +13,22 @@ export const EMPTY_ROOT = {
   metadata: { contentRevision: 0, exportedRevision: 0, lastExportAt: null },
 };
 
+// Without it, a damaged header would read as another vault's or as a newer format's.
+const computeHeaderChecksum = ({ version, keyId }) => computeChecksum({ version, keyId });
+
+function parseEnvelope(text) {
+  const envelope = parseJsonOrNull(text);
+  return envelope && envelope.checksum === computeHeaderChecksum(envelope) ? envelope : null;
+}
+
 export function encodeRoot(root, rootKey, { cipher, keyId }) {
   const ciphertext = cipher.encrypt(utf8ToBytes(JSON.stringify(root)), rootKey);
-  return JSON.stringify({ version: FORMAT_VERSION, keyId, ciphertext });
+  const header = { version: FORMAT_VERSION, keyId };
+  return JSON.stringify({ ...header, checksum: computeHeaderChecksum(header), ciphertext });
 }
 
 function decodeRoot(text, rootKey, { cipher, keyId }) {
-  const envelope = parseJsonOrNull(text);
+  const envelope = parseEnvelope(text);
   if (envelope?.version !== FORMAT_VERSION || envelope.keyId !== keyId) return null;
   const bytes = cipher.decrypt(envelope.ciphertext, rootKey);
   return bytes && JSON.parse(new TextDecoder().decode(bytes));
@@ -27,7 +37,7 @@ function decodeRoot(text, rootKey, { cipher, keyId }) {
 /** Returns the unencrypted `{ version, keyId }` of each well-formed copy of a root. */
 export async function readEnvelopes(replicas, rootKey) {
   const copies = await replicas.readCopies(rootKey);
-  return copies.map(parseJsonOrNull).filter((envelope) => envelope?.keyId);
+  return copies.map(parseEnvelope).filter(Boolean);
 }
 
 // A commit removes the previous root before it is confirmed. A root that reached only one store,
@@ -37,14 +47,20 @@ function isInterruptedCommit(rootKey, holders) {
   return holders.length === 1 && holders[0].some(isOlderRoot);
 }
 
-function rebuildRoot(keyLists) {
+// A store keeps a root throughout a commit, so newer pages with no root beside them have lost theirs.
+function hasLostNewerRoot(keys, rootKey) {
+  const isNewerPage = (key) => isAccountPageKey(key) && getGeneration(key) > getGeneration(rootKey);
+  return !keys.some(isRootKey) && keys.some(isNewerPage);
+}
+
+function rebuildRoot(keyLists, damageReason = 'rootLost') {
   const pageKeys = sortNewestFirst(keyLists.flat().filter(isAccountPageKey));
   const root = {
     ...EMPTY_ROOT,
     accountPages: pageKeys.map((key) => ({ key, count: 0 })),
     metadata: { ...EMPTY_ROOT.metadata, contentRevision: 1 },
   };
-  return { root, damageReason: 'rootLost' };
+  return { root, damageReason };
 }
 
 /**
@@ -53,8 +69,10 @@ function rebuildRoot(keyLists) {
  */
 export async function findCurrentRoot(replicas, keyLists, encryption) {
   for (const rootKey of sortNewestFirst(keyLists.flat().filter(isRootKey))) {
+    if (keyLists.some((keys) => hasLostNewerRoot(keys, rootKey))) break;
+
     const decode = (text) => decodeRoot(text, rootKey, encryption);
-    const { value: root } = await replicas.readAndRepair(rootKey, decode);
+    const { value: root, hasReadError } = await replicas.readAndRepair(rootKey, decode);
     if (root) return { root, rootKey };
 
     const envelopes = await readEnvelopes(replicas, rootKey);
@@ -65,6 +83,7 @@ export async function findCurrentRoot(replicas, keyLists, encryption) {
     if (getGeneration(rootKey) === 0) return { root: EMPTY_ROOT, rootKey };
 
     const holders = keyLists.filter((keys) => keys.includes(rootKey));
+    if (hasReadError) return rebuildRoot(holders, 'storageUnavailable');
     const isForeign =
       envelopes.length === holders.length &&
       envelopes.every(({ keyId }) => keyId !== encryption.keyId);

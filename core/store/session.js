@@ -19,8 +19,10 @@ export async function openSession(pageStore) {
   function getDamage() {
     const unreadablePages = accountPages.getUnreadablePages();
     if (!rootDamageReason && unreadablePages.length === 0) return null;
+    // A rebuilt root does not know how many accounts an unreadable page held.
+    const isCountKnown = unreadablePages.every((page) => page.count > 0);
     return {
-      reason: rootDamageReason ?? 'pagesLost',
+      reason: rootDamageReason ?? (isCountKnown ? 'pagesLost' : 'uncountedPagesLost'),
       isWritable: !READ_ONLY_REASONS.includes(rootDamageReason),
       unreadableCount: unreadablePages.reduce((total, page) => total + page.count, 0),
     };

@@ -3,7 +3,10 @@ import { AppError } from '../errors.js';
 import { isRootKey } from './entryKeys.js';
 import { readEnvelopes } from './root.js';
 
-/** Returns `{ exists, keyIds }`. Rejects when absence cannot be told from a read failure. */
+/**
+ * Returns `{ exists, acceptsKeyId }`. Any key is accepted when no root is left to name one.
+ * Rejects when absence cannot be told from a read failure.
+ */
 export async function inspectStoredVault(replicas) {
   const listings = await replicas.listKeysByStore();
   const keys = [...new Set(listings.filter(Boolean).flat())];
@@ -11,7 +14,9 @@ export async function inspectStoredVault(replicas) {
 
   const rootKeys = keys.filter(isRootKey);
   const envelopes = await Promise.all(rootKeys.map((key) => readEnvelopes(replicas, key)));
-  return { exists: keys.length > 0, keyIds: envelopes.flat().map(({ keyId }) => keyId) };
+  const keyIds = envelopes.flat().map(({ keyId }) => keyId);
+  const acceptsKeyId = (keyId) => keyIds.length === 0 || keyIds.includes(keyId);
+  return { exists: keys.length > 0, acceptsKeyId };
 }
 
 export async function eraseStoredVault(replicas) {

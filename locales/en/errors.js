@@ -9,6 +9,7 @@ export default {
   cannotCombine: 'Both accounts have a password or a two-factor key, so they can’t be combined.',
   tooManyAccounts: 'A vault holds up to {{limit, number}} accounts. Delete some to make room.',
   vaultTooLarge: 'A vault holds up to {{megabytes}} MB. Delete accounts or shorten long notes.',
+  accountTooLarge: 'One account holds up to {{megabytes}} MB. Shorten its list of other hosts.',
   fieldTooLong: '“{{field}}” is longer than {{limit, number}} characters.',
   invalidAccount: '“{{field}}” has a value that can’t be saved.',
 

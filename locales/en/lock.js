@@ -92,6 +92,8 @@ export default {
       '{{count}} account is damaged and has been left untouched. The rest work as usual. Import a backup to get it back.',
     pagesLost_other:
       '{{count}} accounts are damaged and have been left untouched. The rest work as usual. Import a backup to get them back.',
+    uncountedPagesLost:
+      'Some accounts may be damaged and have been left untouched. The rest work as usual. Import a backup to get them back.',
     rootLost:
       'The vault’s index was damaged, so these accounts were recovered without their history. Check them against your backup.',
     storageUnavailable:
