@@ -11,7 +11,7 @@ import { Row } from '../components/Row.js';
 import { Text } from '../components/Text.js';
 import { SPACE } from '../constants/theme.js';
 
-function PackageCard({ name, licence, text }) {
+function PackageCard({ name, licence, paragraphs }) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <ListCard>
@@ -24,7 +24,7 @@ function PackageCard({ name, licence, text }) {
       />
       {isExpanded && (
         <Text variant="caption" tone="secondaryText" style={styles.text}>
-          {text}
+          {paragraphs.join('\n\n')}
         </Text>
       )}
     </ListCard>

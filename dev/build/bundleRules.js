@@ -8,9 +8,8 @@ const RELEASE_ENTRY_SOURCE = '/index.js';
 const FONT_FILE_PATTERN = /\.(ttf|otf)$/;
 const ALLOWED_FONT_FILES = [
   'Ionicons.ttf',
-  // The app draws neither of these, but their libraries import them unconditionally.
-  'MaterialCommunityIcons.ttf', // react-native-paper
-  'MaterialSymbols_400Regular.ttf', // expo-router, on Android
+  // The app never draws this one, but expo-router imports it unconditionally on Android.
+  'MaterialSymbols_400Regular.ttf',
 ];
 
 /** Returns one message for each rule that the bundle breaks. */

@@ -9,10 +9,10 @@ function readManifest(directory) {
   return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
 }
 
-// Licence files are wrapped for a terminal, and a phone wraps them again.
-function unwrapLines(text) {
+// Unwrapped paragraphs reflow on a phone, and Hermes stores those that licences share only once.
+function splitParagraphs(text) {
   const paragraphs = text.trim().split(/\n\s*\n/);
-  return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
+  return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
 }
 
 function readLicence(directory) {
@@ -21,7 +21,7 @@ function readLicence(directory) {
   const text = fileName
     ? readFileSync(path.join(directory, fileName), 'utf8')
     : [license, author?.name ?? author].filter(Boolean).join('\n\n');
-  return { name, licence: license, text: unwrapLines(text) };
+  return { name, licence: license, paragraphs: splitParagraphs(text) };
 }
 
 /** `sourcePaths` are the `sources` of the bundles' source maps. */
