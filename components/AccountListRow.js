@@ -1,7 +1,7 @@
 // A list card that names an account and shows none of its secrets.
 import { useTranslation } from 'react-i18next';
 
-import { getAccountName, joinDetails } from '../utils/formatText.js';
+import { getAccountDetails, getAccountName } from '../utils/formatText.js';
 import { Avatar } from './Avatar.js';
 import { ListCard } from './List.js';
 import { Row } from './Row.js';
@@ -14,7 +14,7 @@ export function AccountListRow({ account, onPress }) {
       <Row
         leading={<Avatar name={name} />}
         label={name}
-        description={joinDetails(account.host, account.login)}
+        description={getAccountDetails(account)}
         onPress={onPress}
       />
     </ListCard>

@@ -18,3 +18,8 @@ export function getAccountName(t, { title, host, login }) {
 export function joinDetails(...details) {
   return details.filter(Boolean).join(' · ');
 }
+
+/** The host and the login, for the line beneath the name. What the name already says is left out. */
+export function getAccountDetails({ title, host, login }) {
+  return joinDetails(title && host !== title && host, login);
+}

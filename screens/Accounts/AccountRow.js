@@ -13,7 +13,7 @@ import { OtpCode } from '../../components/OtpCode.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACE } from '../../constants/theme.js';
-import { getAccountName, joinDetails } from '../../utils/formatText.js';
+import { getAccountDetails, getAccountName, joinDetails } from '../../utils/formatText.js';
 import { getDetailRoute } from '../../utils/routes.js';
 
 const AVATAR_SIZE = 40;
@@ -21,7 +21,7 @@ const AVATAR_SIZE = 40;
 export const AccountRow = memo(function AccountRow({ account, isVisible }) {
   const { t } = useTranslation();
   const name = getAccountName(t, account);
-  const details = joinDetails(account.host, account.login);
+  const details = getAccountDetails(account);
   const pendingLabel = account.status === 'pending' && t('accounts.pending');
   const favouriteLabel = account.favourite && t('accounts.favourite');
 

@@ -26,6 +26,19 @@ export class AppDriver {
     return this.frame.getByRole('textbox', { name, exact: true });
   }
 
+  getRadio(name) {
+    return this.frame.getByRole('radio', { name });
+  }
+
+  getSwitch(name) {
+    return this.frame.getByRole('switch', { name });
+  }
+
+  // The rows of Accounts, whose names join the title, the host and the login.
+  getAccountRows() {
+    return this.getButton(/ · /);
+  }
+
   // Screens beneath the current one stay mounted, so hidden matches are left out.
   getText(text) {
     return this.frame.getByText(text, { exact: true }).filter({ visible: true });
@@ -107,6 +120,22 @@ export class AppDriver {
 
   async openAccount(title = TEST_ACCOUNT.title) {
     await this.frame.getByRole('button', { name: `${title} · ` }).click();
+  }
+
+  async openTab(name) {
+    await this.frame.getByRole('tab', { name }).click();
+  }
+
+  async openSetting(label) {
+    await this.openTab('Settings');
+    await this.getButton(new RegExp(`^${label}`)).click();
+  }
+
+  // From the first step of Import.
+  async chooseFile(name, content) {
+    const chooser = this.frame.page().waitForEvent('filechooser');
+    await this.getButton('Choose a file').click();
+    await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
   }
 
   async openScanner() {
