@@ -8,11 +8,11 @@ function getNames({ issuer, label }) {
 }
 
 function toEntry(record) {
-  const { type, secret, algorithm, digits, period, counter } = record;
+  const { type, secret, algorithm, digits, period, counter, pin } = record;
   return {
     ...getNames(record),
     groups: record.tags,
-    otp: { type, secret, algorithm, digits, period, counter },
+    otp: { type, secret, algorithm, digits, period, counter, pin },
   };
 }
 

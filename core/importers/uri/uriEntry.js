@@ -4,6 +4,8 @@ import { parseJsonOrNull } from '../../json.js';
 import { readEntryOtp } from '../entryOtp.js';
 
 const CODE_DISPLAY_PARAMETER = /[?&]codeDisplay=([^&]*)/;
+// Some versions of Ente Auth write "algorithm=Algorithm.sha256".
+const ALGORITHM_PREFIX = /([?&]algorithm=)algorithm\./i;
 
 export function hasEnteMetadata(uri) {
   return CODE_DISPLAY_PARAMETER.test(uri);
@@ -15,7 +17,8 @@ function parseEnteMetadata(uri) {
   return parseJsonOrNull(decodePercentEscapes(match[1].replace(/\+/g, ' '))) ?? { note: match[1] };
 }
 
-export function createUriEntry(uri) {
+export function createUriEntry(text) {
+  const uri = text.replace(ALGORITHM_PREFIX, '$1');
   const { note, pinned, tags, trashed } = parseEnteMetadata(uri);
   if (!trashed) return { otp: uri, notes: note, favourite: pinned, groups: tags };
   const { issuer, accountName } = readEntryOtp(uri);

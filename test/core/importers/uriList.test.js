@@ -30,6 +30,11 @@ describe('a URI list', () => {
     ]);
   });
 
+  test('reads an algorithm with the prefix that Ente adds', async () => {
+    const { accounts } = await importFile(`${URI}&algorithm=Algorithm.sha256`);
+    expect(accounts[0].otp.algorithm).toBe('SHA256');
+  });
+
   test('lists a trashed Ente entry as skipped', async () => {
     const result = await importFile(`${URI}&codeDisplay=${encodeURIComponent('{"trashed":true}')}`);
     expect(result).toMatchObject({
