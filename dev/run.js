@@ -1,13 +1,12 @@
 // `npm run dev`: starts the demo server on PORT and the app's web build on APP_PORT, on loopback.
+// PUBLIC_URL gives the demo site an address for a real phone: see docs/integration.md.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { drawCode } from './site/controls.js';
 import { startDemoServer } from './site/server.js';
-import { ACCOUNT_CODE } from './site/users.js';
 
 const POLL_INTERVAL_MS = 250;
 
@@ -40,7 +39,32 @@ async function readFreePort(settingName, defaultPort) {
   return port;
 }
 
-function startExpo(appPort, demoOrigin) {
+// An http address is listened on directly. An https address belongs to a proxy in front of PUBLIC_PORT.
+async function readPublicSite() {
+  if (!process.env.PUBLIC_URL) return undefined;
+  const url = URL.parse(process.env.PUBLIC_URL);
+  if (!['http:', 'https:'].includes(url?.protocol) || url.href !== `${url.origin}/`) {
+    exitWithError('PUBLIC_URL must be an address without a path, such as http://192.168.1.20:4001');
+  }
+  if (url.protocol === 'https:') {
+    return {
+      url: url.origin,
+      hostname: '127.0.0.1',
+      port: await readFreePort('PUBLIC_PORT', 4001),
+    };
+  }
+  const hostname = url.hostname.replace(/^\[|\]$/g, '');
+  return { url: url.origin, hostname, port: Number(url.port || 80) };
+}
+
+function reportListenError(error) {
+  if (!process.env.PUBLIC_URL) throw error;
+  exitWithError(
+    `PUBLIC_URL needs an address of this computer and a port of its own (${error.message}).`,
+  );
+}
+
+function startExpo(appPort, demoOrigin, publicUrl = '') {
   const cliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
   const args = ['start', import.meta.dirname, '--web', '--localhost', '--port', String(appPort)];
   return spawn(process.execPath, [cliPath, ...args], {
@@ -56,6 +80,7 @@ function startExpo(appPort, demoOrigin) {
       // Headless mode otherwise prints a warning that it skipped this local check.
       EXPO_NO_WEB_SETUP: '0',
       EXPO_PUBLIC_DEMO_ORIGIN: demoOrigin,
+      EXPO_PUBLIC_SITE_ORIGIN: publicUrl,
     },
   });
 }
@@ -81,10 +106,14 @@ const port = await readFreePort('PORT', 4000);
 const appPort = await readFreePort('APP_PORT', 8081);
 if (port === appPort) exitWithError('PORT and APP_PORT must be different ports.');
 
-const demoServer = await startDemoServer({ port, appPort });
-demoServer.setSwitches({ cameraImage: await drawCode(ACCOUNT_CODE) });
+const publicSite = await readPublicSite();
+if (publicSite?.port === appPort)
+  exitWithError('PUBLIC_URL and APP_PORT must use different ports.');
 
-const expo = startExpo(appPort, demoServer.origin);
+const demoServer = await startDemoServer({ port, appPort, publicSite }).catch(reportListenError);
+demoServer.setSwitches({ cameraImage: demoServer.accountImage });
+
+const expo = startExpo(appPort, demoServer.origin, publicSite?.url);
 process.on('exit', () => expo.kill());
 process.on('SIGINT', () => expo.kill());
 process.on('SIGTERM', () => expo.kill());

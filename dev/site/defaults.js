@@ -7,6 +7,8 @@ export const DEFAULT_SWITCHES = {
   cameraDenied: false,
   // A data URL of the picture in front of the camera, or '' for none.
   cameraImage: '',
+  // Whether the site asks for a number from the phone before it signs the browser in.
+  confirmNumber: false,
   // 'none' | 'enrolled' | 'changed'
   fingerprint: 'none',
   inBackground: false,

@@ -5,9 +5,11 @@ import express from 'express';
 
 import { REQUEST_TIMEOUT_MS, SECOND_MS } from '../../constants/timings.js';
 import { createMemoryStore } from '../../examples/site/memoryStore.js';
+import { sendRefusal } from '../../examples/site/qrAuthFormats.js';
 import { createQrAuthRouter, MAX_BODY_SIZE } from '../../examples/site/qrAuthServer.js';
 import { createUsers } from './users.js';
 
+export const PHONE_PATHS = ['/auth', '/auth/register'];
 const SLOW_RESPONSE_MS = REQUEST_TIMEOUT_MS + 5 * SECOND_MS;
 
 // These sids are always valid, so that a code can be typed by hand.
@@ -47,14 +49,14 @@ export function createExampleSite({ siteUrl, getSwitches, getTime }) {
   async function renewFixedCode(sid) {
     const keyPrefixes = ['used', 'approval', 'code-attempts'];
     await Promise.all(keyPrefixes.map((prefix) => store.delete(`${prefix}:${sid}`)));
-    const code = { kind: FIXED_CODE_KINDS.get(sid), browserToken: randomUUID() };
+    const code = { kind: FIXED_CODE_KINDS.get(sid), sid, browserToken: randomUUID() };
     await store.set(`code:${sid}`, code, 2 * SLOW_RESPONSE_MS);
   }
 
   const router = express.Router();
   router.use(express.json({ limit: MAX_BODY_SIZE }));
 
-  router.post(['/auth', '/auth/register'], async (request, response, next) => {
+  router.post(PHONE_PATHS, async (request, response, next) => {
     const { site } = getSwitches();
     if (site !== 'down') receivedPosts.push({ path: request.path, body: request.body });
     if (FIXED_CODE_KINDS.has(request.body?.sid)) await renewFixedCode(request.body.sid);
@@ -64,7 +66,13 @@ export function createExampleSite({ siteUrl, getSwitches, getTime }) {
 
   router.use(
     '/auth',
-    createQrAuthRouter({ endpointUrl: `${siteUrl}/auth`, users, store, onSignIn: startSession }),
+    createQrAuthRouter({
+      endpointUrl: `${siteUrl}/auth`,
+      users,
+      store,
+      onSignIn: startSession,
+      needsConfirmation: () => getSwitches().confirmNumber,
+    }),
   );
 
   router.get('/session', (request, response) => {
@@ -72,7 +80,7 @@ export function createExampleSite({ siteUrl, getSwitches, getTime }) {
   });
 
   router.post('/sign-in', (request, response) => {
-    const { login, password, otp } = request.body;
+    const { login, password = '', otp = '' } = request.body;
     const ok = users.verify({ login, password, otp: otp.replaceAll(' ', '') });
     if (ok) startSession(login, request, response);
     response.json({ ok });
@@ -82,6 +90,8 @@ export function createExampleSite({ siteUrl, getSwitches, getTime }) {
     loginsBySessionId.delete(getSessionId(request));
     response.json({});
   });
+
+  router.use(sendRefusal);
 
   return { router, users, receivedPosts };
 }

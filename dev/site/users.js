@@ -8,14 +8,17 @@ export const TEST_USER = {
   otpSecret: 'KZQXK3DUEBSGK3LPEBVWK6JAGIYDENZB',
 };
 
-export const ACCOUNT_CODE = `qrauth:account?${new URLSearchParams({
-  host: DEMO_HOST,
-  login: TEST_USER.login,
-  password: TEST_USER.password,
-  title: 'Example',
-})}`;
+export function formatAccountCode(host) {
+  const { login, password } = TEST_USER;
+  return `qrauth:account?${new URLSearchParams({ host, login, password, title: 'Example' })}`;
+}
 
-export const OTP_KEY_CODE = `otpauth://totp/${DEMO_HOST}:${TEST_USER.login}?secret=${TEST_USER.otpSecret}&issuer=${DEMO_HOST}`;
+export function formatOtpKeyCode(hostname) {
+  const issuer = encodeURIComponent(hostname);
+  return `otpauth://totp/${issuer}:${TEST_USER.login}?secret=${TEST_USER.otpSecret}&issuer=${issuer}`;
+}
+
+export const ACCOUNT_CODE = formatAccountCode(DEMO_HOST);
 
 export function createUsers(getTime) {
   const usersByLogin = new Map([[TEST_USER.login, TEST_USER]]);

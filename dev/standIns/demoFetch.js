@@ -5,10 +5,11 @@ import { DEMO_ORIGIN, switches } from './support/switches.js';
 export async function demoFetch(url, options) {
   if (switches.getState().airplaneMode) throw new TypeError('Airplane mode is on.');
 
-  const { hostname, pathname, search } = new URL(url);
+  const { origin, hostname, pathname, search } = new URL(url);
   if (hostname === DEMO_HOST || hostname === `www.${DEMO_HOST}`) {
     return fetch(`${DEMO_ORIGIN}${pathname}${search}`, options);
   }
-  if (LOOPBACK_HOSTS.includes(hostname)) return fetch(url, options);
-  throw new TypeError(`The development entry reaches only ${DEMO_HOST} and loopback hosts.`);
+  const isPublicSite = origin === process.env.EXPO_PUBLIC_SITE_ORIGIN;
+  if (isPublicSite || LOOPBACK_HOSTS.includes(hostname)) return fetch(url, options);
+  throw new TypeError('The development entry reaches only the demo site and loopback hosts.');
 }

@@ -1,61 +1,13 @@
 // The rules of the example server module, against a real HTTP server on loopback.
-import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-import express from 'express';
-
-import { MINUTE_MS } from '../../constants/timings.js';
+import { MINUTE_MS, SECOND_MS } from '../../constants/timings.js';
 import { parseScannedCode } from '../../core/codes/parse.js';
 import { generateTotp } from '../../dev/site/totp.js';
-import { createUsers, TEST_USER } from '../../dev/site/users.js';
-import { createMemoryStore } from '../../examples/site/memoryStore.js';
-import { createQrAuthRouter } from '../../examples/site/qrAuthServer.js';
+import { TEST_USER } from '../../dev/site/users.js';
+import { ENDPOINT_URL, NEW_USER, setUpSite } from './setUpSite.js';
 
-const ENDPOINT_URL = 'https://example.test/auth';
-const CREDENTIALS = { login: TEST_USER.login, password: TEST_USER.password };
-const NEW_USER = { login: 'sam', password: 'first password' };
-
-let server, users, timeMs, signedInLogins;
-
-beforeEach(async () => {
-  timeMs = Date.UTC(2030, 0, 1);
-  signedInLogins = [];
-  users = createUsers(() => timeMs);
-  const router = createQrAuthRouter({
-    endpointUrl: ENDPOINT_URL,
-    users,
-    store: createMemoryStore(() => timeMs),
-    onSignIn: (login) => signedInLogins.push(login),
-  });
-  server = express().use('/auth', router).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-});
-
-afterEach(() => {
-  server.close();
-  server.closeAllConnections();
-});
-
-async function post(path, body, headers) {
-  const response = await fetch(`http://127.0.0.1:${server.address().port}/auth${path}`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json', ...headers },
-    body: JSON.stringify(body),
-  });
-  return { status: response.status, body: await response.json(), headers: response.headers };
-}
-
-async function createCode(fields = {}) {
-  const { body, headers } = await post('/codes', fields);
-  const setCookie = headers.get('Set-Cookie');
-  return { ...body, setCookie, cookie: setCookie.split(';')[0] };
-}
-
-const signIn = ({ sid }, changes) => post('', { sid, ...CREDENTIALS, ...changes });
-const register = ({ sid }, changes) => post('/register', { sid, ...NEW_USER, ...changes });
-
-async function pollCode({ sid, cookie }) {
-  return (await post(`/codes/${sid}`, {}, { Cookie: cookie })).body.status;
-}
+const { site, post, createCode, signIn, register, pollCode } = setUpSite();
 
 describe('codes', () => {
   test('the app reads a sign-in code', async () => {
@@ -95,7 +47,7 @@ describe('sign-in', () => {
     expect(await pollCode(code)).toBe('waiting');
     expect(await signIn(code)).toMatchObject({ status: 200, body: { ok: true } });
     expect(await pollCode(code)).toBe('signedIn');
-    expect(signedInLogins).toEqual([TEST_USER.login]);
+    expect(site.signedInLogins).toEqual([TEST_USER.login]);
   });
 
   test('another browser cannot redeem the sid', async () => {
@@ -110,7 +62,7 @@ describe('sign-in', () => {
     const code = await createCode();
     await signIn(code);
     await Promise.all([pollCode(code), pollCode(code)]);
-    expect(signedInLogins).toHaveLength(1);
+    expect(site.signedInLogins).toHaveLength(1);
   });
 
   test('an unknown sid is refused with a message', async () => {
@@ -137,14 +89,28 @@ describe('sign-in', () => {
     [2 * MINUTE_MS, 410],
   ])('a code that is %i ms old gets status %i', async (ageMs, expectedStatus) => {
     const code = await createCode();
-    timeMs += ageMs;
+    site.timeMs += ageMs;
     expect((await signIn(code)).status).toBe(expectedStatus);
   });
 
   test('an OTP is accepted once', async () => {
-    const otp = generateTotp(TEST_USER.otpSecret, timeMs);
+    const otp = generateTotp(TEST_USER.otpSecret, site.timeMs);
     expect((await signIn(await createCode(), { otp })).status).toBe(200);
     expect((await signIn(await createCode(), { otp })).status).toBe(401);
+  });
+
+  test('another spelling of a login cannot reuse its OTP', async () => {
+    site.users.verify = () => true;
+    await signIn(await createCode(), { login: 'jane', otp: '492039' });
+    expect((await signIn(await createCode(), { login: ' Jane', otp: '492039' })).status).toBe(401);
+  });
+
+  test('a code approved in its last moment still signs the browser in', async () => {
+    const code = await createCode();
+    site.timeMs += 2 * MINUTE_MS - 1;
+    await signIn(code);
+    site.timeMs += SECOND_MS;
+    expect(await pollCode(code)).toBe('signedIn');
   });
 
   test('a code allows five attempts', async () => {
@@ -158,7 +124,7 @@ describe('sign-in', () => {
       await signIn(await createCode(), { password: 'wrong' });
     }
     expect((await signIn(await createCode())).status).toBe(429);
-    timeMs += 5 * MINUTE_MS;
+    site.timeMs += 5 * MINUTE_MS;
     expect((await signIn(await createCode())).status).toBe(200);
   });
 
@@ -167,12 +133,15 @@ describe('sign-in', () => {
     expect(response).toMatchObject({ status: 413, body: { ok: false } });
   });
 
-  test.each([{ login: '' }, { password: ['x'] }, { otp: 123456 }, { sid: null }])(
-    'a body with %j is refused',
-    async (changes) => {
-      expect((await signIn(await createCode(), changes)).status).toBe(400);
-    },
-  );
+  test.each([
+    { login: '' },
+    { password: ['x'] },
+    { otp: 123456 },
+    { otp: '123 456' },
+    { sid: null },
+  ])('a body with %j is refused', async (changes) => {
+    expect((await signIn(await createCode(), changes)).status).toBe(400);
+  });
 });
 
 describe('registration', () => {
@@ -185,15 +154,15 @@ describe('registration', () => {
   test('creates the user and signs the browser in', async () => {
     expect((await register(code)).body).toEqual({ ok: true });
     await pollCode(code);
-    expect(signedInLogins).toEqual([NEW_USER.login]);
-    expect(users.verify(NEW_USER)).toBe(true);
+    expect(site.signedInLogins).toEqual([NEW_USER.login]);
+    expect(site.users.verify(NEW_USER)).toBe(true);
   });
 
   test.each([
     [60 * MINUTE_MS - 1, 200],
     [60 * MINUTE_MS, 410],
   ])('a code that is %i ms old gets status %i', async (ageMs, expectedStatus) => {
-    timeMs += ageMs;
+    site.timeMs += ageMs;
     expect((await register(code)).status).toBe(expectedStatus);
   });
 
@@ -207,12 +176,37 @@ describe('registration', () => {
   test('a repeat with another password changes nothing', async () => {
     await register(code);
     expect((await register(code, { password: 'second password' })).status).toBe(409);
-    expect(users.verify(NEW_USER)).toBe(true);
+    expect(site.users.verify(NEW_USER)).toBe(true);
   });
 
   test('a used code cannot register a second login', async () => {
     await register(code);
     expect((await register(code, { login: 'alex' })).status).toBe(410);
+  });
+
+  test('concurrent posts create one user with one code', async () => {
+    site.users.register = jest.fn(() => sleep(50, true));
+    await Promise.all([register(code), register(code, { login: 'alex' })]);
+    expect(site.users.register).toHaveBeenCalledTimes(1);
+  });
+
+  test('a login that is taken does not use up the code', async () => {
+    expect((await register(code, { login: TEST_USER.login })).status).toBe(409);
+    expect((await register(code)).status).toBe(200);
+  });
+
+  test('repeats do not count against the attempt limit', async () => {
+    for (let count = 0; count < 5; count += 1) await register(code);
+    expect((await register(code)).status).toBe(200);
+  });
+
+  test('an otpSecret that is not Base32 is refused', async () => {
+    expect((await register(code, { otpSecret: 'not a key' })).status).toBe(400);
+  });
+
+  test('a site without users.register issues no registration code', async () => {
+    delete site.users.register;
+    expect((await post('/codes', { kind: 'register' })).status).toBe(404);
   });
 
   test('a user without any secret is refused', async () => {

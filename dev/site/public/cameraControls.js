@@ -41,7 +41,7 @@ async function showTypedText({ target: textArea }) {
 export function startCameraControls() {
   const imageObserver = new MutationObserver(updateCamera);
   codeElements.forEach((code) => {
-    imageObserver.observe(code, { subtree: true, attributeFilter: ['src'] });
+    imageObserver.observe(code, { subtree: true, attributeFilter: ['src', 'hidden'] });
     code.addEventListener('click', () => setCameraTarget(code.dataset.code));
   });
   document.querySelectorAll('[name="camera"]').forEach((radio) => {

@@ -41,7 +41,7 @@
           <p>Go back to Accounts. Tap <b>Scan</b>, then <b>Send</b>, and watch this site.</p>
 
           <section class="site" aria-label="Demo site">
-            <div class="address-bar">https://example.test</div>
+            <div class="address-bar"></div>
             <nav id="site-navigation" aria-label="Demo site pages" hidden>
               <button type="button" data-opens="scan">Scan to sign in</button>
               <button type="button" data-opens="type">Type a password</button>
@@ -52,7 +52,13 @@
               <div>
                 <h3>Sign in with Scanlatch</h3>
                 <p>The code renews every two minutes.</p>
-                <p class="same-phone-link"><a>Open it in the app on this phone</a></p>
+                <p><a class="same-phone-link">Open it in the app, as a link</a></p>
+                <form class="confirm" hidden>
+                  <label
+                    >Number on your phone<input inputmode="numeric" autocomplete="off" required
+                  /></label>
+                  <button class="primary">Confirm</button>
+                </form>
                 <output></output>
                 <label class="camera-choice"
                   ><input type="radio" name="camera" value="scan" />Point the camera at the sign-in
@@ -84,7 +90,13 @@
                     maxlength="100"
                     autocomplete="off"
                 /></label>
-                <p class="same-phone-link"><a>Open it in the app on this phone</a></p>
+                <p><a class="same-phone-link">Open it in the app, as a link</a></p>
+                <form class="confirm" hidden>
+                  <label
+                    >Number on your phone<input inputmode="numeric" autocomplete="off" required
+                  /></label>
+                  <button class="primary">Confirm</button>
+                </form>
                 <output></output>
                 <label class="camera-choice"
                   ><input type="radio" name="camera" value="register" />Point the camera at the
@@ -141,6 +153,9 @@
         <label>Camera denied<input type="checkbox" role="switch" name="cameraDenied" /></label>
         <label
           >App in the background<input type="checkbox" role="switch" name="inBackground"
+        /></label>
+        <label
+          >Site asks for a number<input type="checkbox" role="switch" name="confirmNumber"
         /></label>
         <label
           >Site<select name="site">

@@ -162,6 +162,12 @@ aside .code {
 .fields label {
   flex: 1;
 }
+.confirm {
+  display: flex;
+  align-items: end;
+  gap: 10px;
+  margin-block: 8px;
+}
 #greeting {
   color: var(--good);
   font-size: 22px;
@@ -199,11 +205,4 @@ aside .code {
   width: 100%;
   margin-top: 10px;
   color: var(--danger);
-}
-
-/* A qrauth: link opens only on a phone that has the app. */
-@media not (pointer: coarse) {
-  .same-phone-link {
-    display: none;
-  }
 }
