@@ -20,11 +20,11 @@ function readOtpConfig(text) {
 function readSettings() {
   const options = { login: { type: 'string' } };
   const { values, positionals } = parseArgs({ options, allowPositionals: true });
-  const { SITE_PASSWORD: password, SITE_OTP_KEY: otpKey } = process.env;
+  const password = process.env.SITE_PASSWORD;
   if (positionals.length !== 1) throw new Error('Give the text of one sign-in code, in quotes.');
   if (!values.login) throw new Error('--login is missing.');
   if (!password) throw new Error('SITE_PASSWORD is not set.');
-  const account = { login: values.login, password, otp: readOtpConfig(otpKey) };
+  const account = { login: values.login, password, otp: readOtpConfig(process.env.SITE_OTP_KEY) };
   return { codeText: positionals[0], account };
 }
 
