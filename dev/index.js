@@ -27,6 +27,8 @@ import { systemSettings } from './standIns/systemSettings.js';
 
 connectSwitches();
 installCamera();
+// Phones have no scheduler.yield. With it, key derivation would outrank React's rendering.
+globalThis.scheduler = undefined;
 
 registerRootComponent(
   createRoot({

@@ -3,6 +3,7 @@ import { MAX_ACCOUNT_COUNT } from '../../constants/limits.js';
 import { assertNotCancelled, mapInTimeSlices, yieldToEventLoop } from '../async.js';
 import { AppError } from '../errors.js';
 import { convertEntry } from './entry.js';
+import { readEntryOtp } from './entryOtp.js';
 
 const DECRYPTION_PROGRESS_SHARE = 0.9;
 const MAX_NAME_LENGTH = 100;
@@ -14,6 +15,10 @@ function toAppError(error, fallbackCode) {
 
 function getEntryName(entry, index) {
   const names = [entry?.title, entry?.issuer, entry?.name, entry?.urls?.[0], entry?.login];
+  if (typeof entry?.otp === 'string') {
+    const { issuer, accountName } = readEntryOtp(entry.otp);
+    names.push(issuer, accountName);
+  }
   const name = names.find((value) => typeof value === 'string' && value.trim() !== '');
   return name?.trim().slice(0, MAX_NAME_LENGTH) ?? `#${index + 1}`;
 }

@@ -19,20 +19,20 @@ export function createImporter({ services: { files }, vault, accounts, records, 
     }
   }
 
-  /** Resolves to `{ incomingAccounts, skipped, isBackup }`. */
+  /** Resolves to `{ incomingAccounts, skipped, warnings, isBackup }`. */
   async function readSource(source, passphrase, task) {
-    const { accounts: fieldSets, skipped } = await source.readAccounts({ passphrase, ...task });
+    const { accounts: fieldSets, ...reports } = await source.readAccounts({ passphrase, ...task });
     const incomingAccounts = await mapInTimeSlices(fieldSets, records.buildAccount);
     assertNotCancelled(task?.signal);
-    return { incomingAccounts, skipped, isBackup: source.isBackup };
+    return { incomingAccounts, ...reports, isBackup: source.isBackup };
   }
 
-  async function buildPreview({ incomingAccounts, skipped, isBackup }) {
+  async function buildPreview(content) {
     const savedAccounts = accounts.getState().accounts;
-    const groups = await classifyAccounts(incomingAccounts, savedAccounts);
+    const groups = await classifyAccounts(content.incomingAccounts, savedAccounts);
     // A backup is restored as the user had it.
-    const pairs = isBackup ? [] : await proposePairs(groups.newAccounts, savedAccounts);
-    return { incomingAccounts, skipped, isBackup, savedAccounts, pairs, ...groups };
+    const pairs = content.isBackup ? [] : await proposePairs(groups.newAccounts, savedAccounts);
+    return { ...content, savedAccounts, pairs, ...groups };
   }
 
   const previewImport = (content) => vault.runInQueue(() => buildPreview(content));

@@ -81,6 +81,10 @@ export default {
         title: 'Left out',
         message: 'These won’t be imported. Keep them in the other app.',
       },
+      warnings: {
+        title: 'Imported without their codes',
+        message: 'Keep using the other app for these codes.',
+      },
       conflicts: {
         title: 'Duplicates that differ',
         message: 'The host and login are already saved, with other details.',

@@ -1,4 +1,4 @@
-// The entries of a preview that are named one by one: left out, differing, and proposed as pairs.
+// The entries of a preview that are named one by one: left out, incomplete, differing or paired.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -44,7 +44,7 @@ export function PreviewList({ preview, mode, choices, onChoose, header }) {
   const { conflicts, pairs } = mode === 'merge' ? preview : { conflicts: [], pairs: [] };
   const describeAccount = (account) => joinDetails(account.host || account.title, account.login);
 
-  const renderSkipped = ({ item: { name, reason, params } }) => (
+  const renderReport = ({ item: { name, reason, params } }) => (
     <ListCard>
       <Row
         label={name || t('accounts.untitled')}
@@ -81,7 +81,8 @@ export function PreviewList({ preview, mode, choices, onChoose, header }) {
   const conflictGroups = conflicts.map((conflict) => [conflict]);
   if (conflicts.length > 1) conflictGroups.unshift(conflicts);
   const sections = [
-    { key: 'skipped', data: preview.skipped, renderItem: renderSkipped },
+    { key: 'skipped', data: preview.skipped, renderItem: renderReport },
+    { key: 'warnings', data: preview.warnings, renderItem: renderReport },
     { key: 'conflicts', data: conflictGroups, renderItem: renderConflicts },
     { key: 'pairs', data: pairs, renderItem: renderPair },
   ].map((section) => ({
