@@ -10,12 +10,13 @@ import { Touchable } from './Touchable.js';
 function Chip({ label, count, isSelected, onPress }) {
   const palette = usePalette();
   const backgroundColor = isSelected ? palette.accent : palette.field;
+  const borderColor = isSelected ? palette.accent : palette.hairline;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor }]}
+      style={[styles.chip, { backgroundColor, borderColor }]}
     >
       <Text variant="chip" tone={isSelected ? 'onAccent' : 'text'}>
         {label}
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.chip,
+    borderWidth: StyleSheet.hairlineWidth,
   },
   // The chips scroll to the edges of the screen, through the page margin.
   scroller: { flexGrow: 0, marginHorizontal: -SPACE.lg },

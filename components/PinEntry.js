@@ -25,9 +25,14 @@ const DOT_SIZE = 14;
 
 function PinDots({ count }) {
   const { t } = useTranslation();
-  const backgroundColor = usePalette().text;
+  const { text: backgroundColor, hairline: borderColor } = usePalette();
   return (
-    <Inline accessible role="img" aria-label={t('pin.digitCount', { count })} style={styles.dots}>
+    <Inline
+      accessible
+      role="img"
+      aria-label={t('pin.digitCount', { count })}
+      style={[styles.dots, { borderColor }]}
+    >
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={[styles.dot, { backgroundColor }]} />
       ))}
@@ -122,6 +127,14 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   message: { minHeight: 40 },
-  dots: { height: DOT_SIZE, minWidth: DOT_SIZE, gap: SPACE.lg },
+  // The line is wide enough for the longest PIN, whatever the length of this one.
+  dots: {
+    width: MAX_PIN_LENGTH * (DOT_SIZE + SPACE.lg),
+    height: DOT_SIZE + SPACE.md,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    gap: SPACE.lg,
+    borderBottomWidth: 2,
+  },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
 });

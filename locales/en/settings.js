@@ -78,7 +78,7 @@ export default {
       'For people who run a site. Show a QR code on your sign-in form, take one JSON post from the phone, and sign in the browser that was shown that session id.',
     codes: {
       title: 'QR codes',
-      note: 'Percent-encode every value, with %20 for a space. A code holds up to 2,048 characters. The url must be on the very host that the account is saved for. The sid must be random, short-lived and usable once. A registration’s need is password, otp or both.',
+      note: 'Percent-encode every value, with %20 for a space. A code holds up to 2,048 characters. The url must be on the very host that the account is saved for. The sid must be random, short-lived and usable once. A registration’s need is password, otp or both. An optional title suggests its display name.',
     },
     requests: {
       title: 'What the phone posts',

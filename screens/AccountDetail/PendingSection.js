@@ -12,7 +12,8 @@ export function PendingSection({ account }) {
   const [outcome, setOutcome] = useState(null);
 
   if (outcome?.result === 'ok') {
-    const message = t('register.success.message', { host: account.host });
+    const textKey = outcome.confirmCode ? 'signIn.confirmCode' : 'register.success';
+    const message = t(`${textKey}.message`, { host: account.host });
     return (
       <>
         <Notice tone="good" title={t('register.success.title')} message={message} />

@@ -12,7 +12,7 @@ import { Spinner } from '../../components/Spinner.js';
 import { TabPage } from '../../components/TabPage.js';
 import { FLOATING_SHADOW, SPACE } from '../../constants/theme.js';
 import { useCore } from '../../contexts/CoreContext.js';
-import { useAccounts, useIsVaultOpen } from '../../hooks/useCoreState.js';
+import { useAccounts, useCoreState, useIsVaultOpen } from '../../hooks/useCoreState.js';
 import { getEditRoute } from '../../utils/routes.js';
 import { AccountList } from './AccountList.js';
 import { EmptyVault } from './EmptyVault.js';
@@ -24,6 +24,7 @@ export default function Accounts() {
   const { lock } = useCore();
   const accounts = useAccounts();
   const isVaultOpen = useIsVaultOpen();
+  const isDamaged = useCoreState('vault', 'status') === 'damaged';
   const filter = useAccountFilter(accounts);
   const isEmpty = isVaultOpen && accounts.length === 0;
 
@@ -44,7 +45,7 @@ export default function Accounts() {
       <TabPage title={t('accounts.title')} actions={actions}>
         <ScrollContent>
           <VaultNotices />
-          <EmptyVault />
+          {!isDamaged && <EmptyVault />}
         </ScrollContent>
       </TabPage>
     );

@@ -20,7 +20,7 @@ export function GeneratorPanel({ mode, generated, children }) {
     <>
       <Card>
         <View role="group" aria-label={t('generator.value')} style={styles.value}>
-          <SecretText value={value} variant="secret" />
+          <SecretText value={value} variant="secret" isCentered />
         </View>
         <Inline wraps style={styles.actions}>
           <ActionChip

@@ -17,7 +17,8 @@ export function RegisterResult({ accountId, outcome, onOutcome }) {
   if (!account) return <MissingPage />;
 
   const isSuccess = outcome.result === 'ok';
-  const textKey = isSuccess ? 'register.success' : 'register.pending';
+  const successKey = outcome.confirmCode ? 'signIn.confirmCode' : 'register.success';
+  const textKey = isSuccess ? successKey : 'register.pending';
   const footer = (
     <>
       <Button
