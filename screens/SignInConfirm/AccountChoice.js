@@ -8,16 +8,23 @@ import { Section } from '../../components/Section.js';
 import { getEndpointChange } from '../../core/hosts/targetUrl.js';
 import { formatTimeAgo } from '../../utils/formatDate.js';
 import { getAccountName, joinDetails } from '../../utils/formatText.js';
+import { useLastUses } from './useLastUses.js';
 
 export function AccountChoice({ target, matches, account, onSelect }) {
   const { t, i18n } = useTranslation();
   const endpointChange = account && getEndpointChange(account.endpoint, target);
+  const getLastUse = useLastUses(matches, target);
+
+  function describeLastUse(match) {
+    const lastUse = getLastUse(match);
+    if (lastUse === undefined) return '';
+    if (lastUse === null) return t('signIn.neverUsed');
+    return t('signIn.lastUsed', { time: formatTimeAgo(lastUse, i18n.language) });
+  }
 
   const options = matches.map((match) => {
     const name = getAccountName(t, match);
-    const usage = match.lastUsedAt
-      ? t('signIn.lastUsed', { time: formatTimeAgo(match.lastUsedAt, i18n.language) })
-      : t('signIn.neverUsed');
+    const usage = describeLastUse(match);
     return {
       value: match.id,
       leading: <Avatar name={name} />,

@@ -9,7 +9,7 @@ import { Page } from '../../components/Page.js';
 import { Section } from '../../components/Section.js';
 import { StatusPanel } from '../../components/StatusPanel.js';
 
-export function OfflinePanel({ host, account, outcome, isSending, onRetry }) {
+export function OfflinePanel({ host, source, account, outcome, isSending, onRetry }) {
   const { t } = useTranslation();
   const retryLabel = t(outcome.reason === 'offline' ? 'offline.tryAnyway' : 'common.retry');
   const footer = (
@@ -28,6 +28,7 @@ export function OfflinePanel({ host, account, outcome, isSending, onRetry }) {
         title={host}
         message={t(`outcome.reasons.${outcome.reason}`)}
       />
+      {source !== 'camera' && <Notice tone="caution" message={t(`target.source.${source}`)} />}
       <Notice tone="caution" message={t('offline.typeOnlyAt', { host })} />
       <Section note={account.password ? t('offline.holdHint') : undefined}>
         <CredentialsCard account={account} revealsOnHold />

@@ -39,6 +39,7 @@ function SignInFlow({ scan }) {
     return (
       <Result
         host={target.displayHost}
+        source={scan.source}
         account={account}
         outcome={outcome}
         isSending={isSending}
