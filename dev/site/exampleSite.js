@@ -5,6 +5,7 @@ import express from 'express';
 
 import { REQUEST_TIMEOUT_MS, SECOND_MS } from '../../constants/timings.js';
 import { createMemoryStore } from '../../examples/site/memoryStore.js';
+import { createCodes } from '../../examples/site/qrAuthCodes.js';
 import { sendRefusal } from '../../examples/site/qrAuthFormats.js';
 import { createQrAuthRouter, MAX_BODY_SIZE } from '../../examples/site/qrAuthServer.js';
 import { createUsers } from './users.js';
@@ -79,9 +80,10 @@ export function createExampleSite({ siteUrl, getSwitches, getTime }) {
     response.json({ login: loginsBySessionId.get(getSessionId(request)) ?? null });
   });
 
-  router.post('/sign-in', (request, response) => {
+  router.post('/sign-in', async (request, response) => {
     const { login, password = '', otp = '' } = request.body;
-    const ok = users.verify({ login, password, otp: otp.replaceAll(' ', '') });
+    const post = { login, password, otp: otp.replace(/\s/g, '') };
+    const ok = users.verify(post) && (!post.otp || (await createCodes(store).claimOtp(post)));
     if (ok) startSession(login, request, response);
     response.json({ ok });
   });

@@ -1,18 +1,15 @@
 // The demo page, used only through its own controls.
+import { generateTotp } from '../../dev/site/totp.js';
 import { TEST_USER } from '../../dev/site/users.js';
+import { getGreeting, saveTestLogin, scanAndSend } from './support/demoSteps.js';
 import { expect, test } from './support/fixtures.js';
 
 test('a newcomer signs the page in with nothing typed but a PIN', async ({ framedApp, page }) => {
-  await framedApp.completeSetup();
-  await expect(page.getByText('The camera sees: Account code')).toBeVisible();
-  await framedApp.getButton('Scan code').click();
-  await framedApp.saveAccount();
-  await expect(page.getByText('The camera sees: Sign-in code')).toBeVisible();
+  await saveTestLogin(framedApp, page);
 
-  await framedApp.getButton('Scan').click();
-  await framedApp.getButton('Send').click();
+  await scanAndSend(framedApp);
 
-  await expect(page.getByRole('heading', { name: 'Signed in as jane.doe' })).toBeVisible();
+  await expect(getGreeting(page)).toBeVisible();
 });
 
 test('the text box shows its text to the camera', async ({ framedApp, page }) => {
@@ -59,7 +56,75 @@ test('the typed form signs the page in', async ({ page, site }) => {
 
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 
-  await expect(page.getByRole('heading', { name: 'Signed in as jane.doe' })).toBeVisible();
+  await expect(getGreeting(page)).toBeVisible();
+});
+
+test('the typed form accepts an OTP once', async ({ clock, request, site }) => {
+  const { login, password, otpSecret } = TEST_USER;
+  const data = { login, password, otp: generateTotp(otpSecret, clock.getTime()) };
+  const submitForm = async () => (await request.post(`${site.origin}/sign-in`, { data })).json();
+
+  expect([await submitForm(), await submitForm()]).toEqual([{ ok: true }, { ok: false }]);
+});
+
+test('a registration code creates an account that then signs the page in', async ({
+  framedApp,
+  page,
+  site,
+}) => {
+  const greeting = page.getByRole('heading', { name: 'Signed in as sam lee+1' });
+  await framedApp.completeSetup();
+  await page.getByRole('button', { name: 'Register' }).click();
+  await page.getByLabel('New login').fill('sam lee+1');
+  await expect(page.getByRole('link')).toHaveAttribute('href', /login=sam%20lee%2B1/);
+  await scanAndSend(framedApp);
+  await expect(greeting).toBeVisible();
+  await framedApp.getButton('Done').click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('The camera sees: Sign-in code')).toBeVisible();
+
+  await scanAndSend(framedApp);
+
+  await expect(greeting).toBeVisible();
+  expect(site.receivedPosts.map(({ path }) => path)).toEqual(['/auth/register', '/auth']);
+});
+
+test('the values of the Offline panel sign the page in through its form', async ({
+  framedApp,
+  page,
+  site,
+}) => {
+  await framedApp.completeSetup();
+  await framedApp.addAccount({ otpSecret: TEST_USER.otpSecret });
+  await page.getByRole('switch', { name: 'Airplane mode' }).check();
+  await page.getByLabel('Point the camera at the sign-in code').check();
+  await framedApp.openScanner();
+  await expect(framedApp.getHeading('Offline sign-in')).toBeVisible();
+  await page.getByRole('button', { name: 'Type a password' }).click();
+
+  for (const [fieldName, buttonName, expectedValue] of [
+    ['Login', 'Copy Login', TEST_USER.login],
+    ['Password', 'Copy Password', TEST_USER.password],
+    ['One-time code', /^Copy code/, /^\d{6}$/],
+  ]) {
+    await framedApp.getButton(buttonName).click();
+    await expect.poll(() => framedApp.readClipboard()).toMatch(expectedValue);
+    await page.getByRole('textbox', { name: fieldName }).fill(await framedApp.readClipboard());
+  }
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+
+  await expect(getGreeting(page)).toBeVisible();
+  expect(site.receivedPosts).toEqual([]);
+});
+
+test('the same-phone link signs the page in', async ({ framedApp, page }) => {
+  await saveTestLogin(framedApp, page);
+
+  await page.getByRole('link', { name: 'Open it in the app' }).click();
+  await framedApp.getButton('Send').click();
+  await framedApp.getButton('Yes, I started it').click();
+
+  await expect(getGreeting(page)).toBeVisible();
 });
 
 test.describe('in dark mode', () => {

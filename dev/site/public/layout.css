@@ -90,6 +90,9 @@ aside .code {
 .code img:not([src^='data:']) {
   display: none;
 }
+.code:has(img[hidden]) {
+  display: none;
+}
 .code.in-view {
   background: var(--scanner-mark);
 }
