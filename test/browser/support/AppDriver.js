@@ -1,4 +1,6 @@
 // What a browser test does to the app and to the simulated phone around it.
+import { readFile } from 'node:fs/promises';
+
 import { expect } from '@playwright/test';
 
 import { drawCode } from '../../../dev/site/controls.js';
@@ -6,6 +8,8 @@ import { TEST_PIN } from '../../support/createTestCore.js';
 import { TEST_ACCOUNT } from './seedVault.js';
 
 export const SIGN_IN_CODE = 'qrauth:signin?url=https://example.test/auth&sid=s1';
+export const REGISTRATION_CODE =
+  'qrauth:register?url=https://example.test/auth/register&sid=r1&login=sam&need=password,otp';
 
 export class AppDriver {
   constructor({ frame, site, clock }) {
@@ -136,6 +140,48 @@ export class AppDriver {
     const chooser = this.frame.page().waitForEvent('filechooser');
     await this.getButton('Choose a file').click();
     await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  }
+
+  async openImport() {
+    await this.openSetting('Backup and import');
+    await this.getButton(/^Import/).click();
+  }
+
+  async openEncryptedFile(content, passphrase) {
+    await this.chooseFile('backup.json', content);
+    await this.getField('Passphrase').fill(passphrase);
+    await this.getButton('Open file').click();
+  }
+
+  // From the preview to Accounts.
+  async finishImport() {
+    await this.getButton('Import accounts').click();
+    await this.getButton('Go to Accounts').click();
+  }
+
+  // From Accounts, through the backup reminder, to the share sheet.
+  async startExport(passphrase) {
+    await this.getButton('Back up your changes').click();
+    await this.enterPin(TEST_PIN, 'Continue');
+    await this.getField('Passphrase').fill(passphrase);
+    await this.getField('Repeat passphrase').fill(passphrase);
+    await this.getButton('Export').click();
+  }
+
+  // Accepts the share sheet, and returns the file's text.
+  async saveSharedFile() {
+    const download = this.frame.page().waitForEvent('download');
+    await this.answerSystemDialog('Save to Downloads');
+    return readFile(await (await download).path(), 'utf8');
+  }
+
+  // As on iOS, the keystore outlives the app.
+  async reinstallApp() {
+    await this.frame.evaluate(async () => {
+      localStorage.clear();
+      await caches.delete('files');
+    });
+    await this.restartApp();
   }
 
   async openScanner() {

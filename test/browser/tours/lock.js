@@ -1,0 +1,64 @@
+// Tours of Setup, Lock and the recovery screens.
+import { DAY_MS } from '../../../constants/timings.js';
+import { TEST_PIN } from '../../support/createTestCore.js';
+import { SAMPLE_VAULT } from './sampleVault.js';
+
+export const lockTour = {
+  vault: null,
+  async run({ app, capture }) {
+    await app.setSwitches({ fingerprint: 'enrolled' });
+    await capture('welcome', 'Scanlatch');
+    await app.getButton('Get started').click();
+    await capture('choose-pin', 'Choose a PIN');
+    await app.enterPin(TEST_PIN, 'Continue');
+    await capture('repeat-pin', 'Repeat your PIN');
+    await app.enterPin(TEST_PIN, 'Continue');
+    await capture('fingerprint-offer', 'Unlock with your fingerprint?');
+    await app.getButton('Use fingerprint').click();
+    await app.answerSystemDialog('Touch the sensor');
+    await capture('empty-vault', 'No accounts yet');
+
+    await app.runInBackground(15 * DAY_MS);
+    await app.answerSystemDialog('Touch the sensor');
+    await capture('pin-reminder', 'Still know your PIN?');
+    await app.getButton('Practise').click();
+    await capture('pin-practice', 'Practise your PIN');
+    await app.getButton('Back').click();
+
+    await app.getButton('Lock now').click();
+    await app.answerSystemDialog('Cancel');
+    await capture('locked', 'Enter your PIN');
+    for (let count = 0; count < 5; count++) await app.enterPin('0000');
+    await capture('locked-out', /^Too many wrong PINs/);
+    await app.getButton('Forgot PIN?').click();
+    await capture('forgot-pin', 'Erase and start over');
+    await app.getButton('Erase and start over').click();
+    await capture('erase', 'Erase everything');
+  },
+};
+
+// Runs in the browser.
+async function deleteAccountPages() {
+  const files = await caches.open('files');
+  for (const key of Object.keys(localStorage).filter((name) =>
+    name.startsWith('vault.accounts.'),
+  )) {
+    localStorage.removeItem(key);
+    await files.delete(`/${key}`);
+  }
+}
+
+export const recoveryTour = {
+  vault: SAMPLE_VAULT,
+  async run({ app, page, capture }) {
+    await app.getAccountRows().first().waitFor();
+    await page.evaluate(deleteAccountPages);
+    await app.restartApp();
+    await app.unlockVault();
+    await capture('damaged', 'Part of your vault can’t be read');
+
+    await app.setSwitches({ keystore: 'failsReads' });
+    await app.restartApp();
+    await capture('key-missing', 'This vault’s key is missing');
+  },
+};
