@@ -50,7 +50,7 @@ export function CameraOverlay({ hint, sources, isTorchOn, onToggleTorch, childre
   // The parts above and below the frame share the free height, which centres it on the preview.
   return (
     <SafeAreaView style={styles.overlay}>
-      <Column isFlexible>
+      <Column gap="sm" style={styles.margin}>
         <IconButton
           icon="close"
           tone="onCamera"
@@ -76,7 +76,7 @@ export function CameraOverlay({ hint, sources, isTorchOn, onToggleTorch, childre
         </View>
       </Column>
       <Frame />
-      <Inline gap="xxl" style={styles.buttons}>
+      <Inline gap="xxl" style={[styles.margin, styles.buttons]}>
         <RoundButton
           icon="images-outline"
           label={t('scanner.photo')}
@@ -100,8 +100,9 @@ export function CameraOverlay({ hint, sources, isTorchOn, onToggleTorch, childre
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, gap: SPACE.lg, padding: SPACE.lg },
-  message: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  frame: { width: FRAME_SIZE, height: FRAME_SIZE, alignSelf: 'center' },
+  margin: { flexGrow: 1, minHeight: 96 },
+  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  frame: { width: FRAME_SIZE, height: FRAME_SIZE, flexShrink: 1, alignSelf: 'center' },
   corner: {
     position: 'absolute',
     width: 40,
@@ -111,6 +112,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.card,
   },
   hint: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, borderRadius: RADIUS.chip },
-  buttons: { flex: 1, justifyContent: 'center' },
+  buttons: { justifyContent: 'center' },
   roundButton: { width: 60, height: 60, borderRadius: 30, borderWidth: 1 },
 });
