@@ -1,0 +1,121 @@
+// Spanish text of Accounts, Account detail, Account edit, Activity and the Generator.
+export default {
+  accounts: {
+    title: 'Cuentas',
+    search: 'Buscar cuentas',
+    scan: 'Escanear',
+    add: 'Añadir cuenta',
+    lockNow: 'Bloquear ahora',
+    choose: 'Elige una cuenta',
+    count_one: '{{count, number}} cuenta',
+    count_other: '{{count, number}} cuentas',
+    untitled: 'Sin título',
+    pending: 'Pendiente',
+    favourite: 'Favorita',
+    empty: {
+      title: 'Aún no hay cuentas',
+      message:
+        'Escanea un código de cuenta o de verificación en dos pasos (2FA), o escribe tu primera cuenta.',
+      scan: 'Escanear código',
+      add: 'Añadir manualmente',
+      restore: 'Restaurar o importar',
+    },
+  },
+  detail: {
+    title: 'Cuenta',
+    details: 'Detalles',
+    host: 'Dominio',
+    otpDigits: '{{digits}} dígitos',
+    otpCounter: 'contador {{counter}}',
+    passwordUntil: 'Contraseña hasta el {{date}}',
+    addFavourite: 'Añadir a favoritas',
+    removeFavourite: 'Quitar de favoritas',
+    history: 'Últimos accesos',
+    noHistory: 'Aún no hay ninguno. Aparecerán cuando escanees el código de acceso de este sitio.',
+    dates: {
+      lastUsedAt: 'Último uso: {{date}}',
+      updatedAt: 'Modificada: {{date}}',
+      createdAt: 'Añadida: {{date}}',
+    },
+    delete: {
+      title: '¿Eliminar {{name}}?',
+      message:
+        'Su contraseña, su clave 2FA y su historial se eliminarán de este teléfono para siempre. Asegúrate de que aún puedes entrar al sitio.',
+      confirm: 'Eliminar cuenta',
+      done: 'Cuenta eliminada.',
+    },
+    combine: {
+      action: 'Combinar',
+      title: '¿Combinar estas cuentas?',
+      message:
+        'El código de un solo uso y las notas de «{{source}}» pasarán a «{{target}}», y quedará una sola cuenta.',
+      confirm: 'Combinar cuentas',
+    },
+  },
+  otpKey: {
+    show: 'Ver clave 2FA',
+    identity: 'Esta clave genera todos los códigos futuros de la cuenta.',
+    codeLabel: 'Código de configuración 2FA',
+    hint: 'Escanéalo con otro autenticador para obtener allí los mismos códigos.',
+    warning: 'Quien lo vea podrá generar tus códigos. Muéstralo solo a un dispositivo tuyo.',
+  },
+  activity: {
+    title: 'Actividad',
+    search: 'Buscar accesos',
+    result: 'Resultado',
+    today: 'Hoy',
+    yesterday: 'Ayer',
+    empty: {
+      title: 'Aún no hay accesos',
+      message: 'Escanea el código de acceso de un sitio y aparecerá aquí.',
+    },
+  },
+  edit: {
+    title: 'Editar cuenta',
+    newTitle: 'Nueva cuenta',
+    hostExample: 'example.com',
+    generatePassword: 'Generar contraseña',
+    generateKey: 'Generar clave',
+    scanKey: 'Escanear clave',
+    otpSecretHint: 'Opcional. El sitio la muestra al activar la verificación en dos pasos.',
+    more: 'Más',
+    existingGroups: 'Grupos existentes',
+    otherHostsHint: 'Uno por línea. Esta cuenta también podrá iniciar sesión en ellos.',
+    duplicate: {
+      title: 'Ya tienes esta cuenta',
+      message:
+        'Ya guardaste la cuenta {{login}} de {{host}}. Si la actualizas, su contraseña o clave 2FA se reemplazará por esta.',
+      keepBoth: 'Dejar ambas',
+      update: 'Actualizar la guardada',
+    },
+    join: {
+      title: 'Añadir a una cuenta existente',
+      message: 'Guarda esta clave junto a una contraseña que ya tienes.',
+    },
+    replaceKey: { title: '¿Reemplazar la clave 2FA?', confirm: 'Reemplazar clave' },
+    removeKey: { title: '¿Quitar la clave 2FA?', confirm: 'Quitar clave' },
+    keyLossWarning:
+      'La clave guardada para «{{name}}» se perderá para siempre. Continúa solo si el sitio ya no la usa.',
+  },
+  generator: {
+    title: 'Generador',
+    mode: 'Qué generar',
+    modes: { password: 'Contraseña', otp: 'Clave 2FA' },
+    use: { password: 'Usar esta contraseña', otp: 'Usar esta clave' },
+    useInAccount: 'Usar en una cuenta nueva',
+    value: 'Valor generado',
+    regenerate: 'Regenerar',
+    length: 'Longitud',
+    shorter: 'Más corta',
+    longer: 'Más larga',
+    options: {
+      lowercase: 'Minúsculas',
+      uppercase: 'Mayúsculas',
+      digits: 'Números',
+      symbols: 'Símbolos',
+      excludeLookAlikes: 'Evitar caracteres ambiguos',
+    },
+    otpNote:
+      'Una clave aleatoria de 160 bits en Base32, para sitios que te dejan usar tu propia clave 2FA.',
+  },
+};
