@@ -29,20 +29,22 @@ function prependEvent(events, newEvent) {
 export function createEventBuckets(pageStore, initialReferences) {
   let references = initialReferences;
 
+  /** Returns null when both copies are damaged. */
   async function readBucket(index) {
     if (!references[index]) return [];
     const { content, hasReadError } = await pageStore.readPage(references[index].key);
     if (hasReadError) throw new AppError('storageUnavailable');
-    return (content ?? []).map(decodeRow);
+    return content && content.map(decodeRow);
   }
 
   async function readAccountEvents(accountId) {
     const events = await readBucket(getBucketIndex(accountId));
+    if (!events) throw new AppError('historyDamaged');
     return events.filter((event) => event.accountId === accountId);
   }
 
   async function readAllEvents() {
-    return (await mapInTimeSlices(Object.keys(references), readBucket)).flat();
+    return (await mapInTimeSlices(Object.keys(references), readBucket)).filter(Boolean).flat();
   }
 
   function findOldestBucketIndex() {
@@ -61,7 +63,7 @@ export function createEventBuckets(pageStore, initialReferences) {
   async function applyToBuckets({ removeAccountIds, addEvent }) {
     const changedBuckets = new Map();
     async function editBucket(index, edit) {
-      changedBuckets.set(index, edit(changedBuckets.get(index) ?? (await readBucket(index))));
+      changedBuckets.set(index, edit(changedBuckets.get(index) ?? (await readBucket(index)) ?? []));
     }
 
     for (const id of removeAccountIds) {

@@ -5,6 +5,7 @@ export default {
   storageUnavailable: 'The phone’s storage didn’t answer. Restart the app and try again.',
   newerFormat: 'A newer version of Scanlatch saved this vault. Update the app to change it.',
   vaultLocked: 'The vault was locked in the meantime. Try again.',
+  historyDamaged: 'This history is damaged and can’t be read. The account itself is fine.',
   accountNotFound: 'This account is no longer in the vault.',
   cannotCombine: 'Both accounts have a password or a two-factor key, so they can’t be combined.',
   tooManyAccounts: 'A vault holds up to {{limit, number}} accounts. Delete some to make room.',

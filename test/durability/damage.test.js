@@ -147,6 +147,14 @@ test('a lost event page costs only its own events', async () => {
   expect(await core.events.getAllEvents()).toHaveLength(1);
 });
 
+test('a lost event page is reported in the history of its account', async () => {
+  truncateBothCopies('vault.events.');
+  await restartApp();
+
+  const reads = content.accounts.map(({ id }) => core.events.getAccountEvents(id));
+  await expect(Promise.all(reads)).rejects.toMatchObject({ code: 'historyDamaged' });
+});
+
 test('a vault of a newer format is refused and left as it is', async () => {
   const [rootKey] = listKeys(stores[0], 'vault.root.');
   const header = { version: 2, keyId: JSON.parse(stores[0].entries.get(rootKey)).keyId };

@@ -1,4 +1,6 @@
 // Core's rules over the real adapters, where correctness depends on both.
+import './native/install.js';
+
 import * as services from '../../services/index.js';
 import { createUnlockedCore, restartAndUnlock, startCore } from '../support/createTestCore.js';
 import { listAppFiles } from './native/install.js';
