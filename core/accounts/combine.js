@@ -1,5 +1,8 @@
 // Joins two records of one account, such as a password and its separately stored OTP key.
 import { MAX_PREVIOUS_PASSWORDS } from '../../constants/limits.js';
+import { getHostKey } from '../hosts/savedHost.js';
+import { foldText } from './search.js';
+import { hasOwnLogin } from './twins.js';
 
 /** Returns a string that is equal for one OTP key with the same settings, whatever its HOTP counter. */
 export function getOtpKey({ type, secret, digits, period, algorithm }) {
@@ -20,6 +23,21 @@ export function mergeOtp(preferred, other) {
 function mergeNotes(first, second) {
   if (first.includes(second)) return first;
   return second.includes(first) ? second : `${first}\n\n${second}`;
+}
+
+/** Returns the host and login of `secondary` that the combined account would otherwise not show. */
+function getDisplacedNames(primary, secondary) {
+  const isOtherHost =
+    primary.host &&
+    secondary.host.includes('.') &&
+    getHostKey(primary.host) !== getHostKey(secondary.host);
+  const isOtherLogin =
+    primary.login &&
+    hasOwnLogin(secondary) &&
+    foldText(primary.login) !== foldText(secondary.login);
+  return [isOtherHost && secondary.host, isOtherLogin && secondary.login]
+    .filter(Boolean)
+    .join('\n');
 }
 
 function mergeLists(first = [], second = [], getKey = (item) => item) {
@@ -45,7 +63,10 @@ export function combineFields(primary, secondary) {
     loginUrl: loginUrl ?? (host === secondary.host ? secondary.loginUrl : null),
     login: primary.login || secondary.login,
     password: primary.password || secondary.password,
-    notes: mergeNotes(primary.notes, secondary.notes),
+    notes: mergeNotes(
+      mergeNotes(primary.notes, secondary.notes),
+      getDisplacedNames(primary, secondary),
+    ),
     otp: mergeOtp(primary.otp, secondary.otp),
     group: primary.group || secondary.group,
     favourite: primary.favourite || secondary.favourite,

@@ -25,7 +25,7 @@ export function getServiceNames({ host, title }) {
 }
 
 // A label without an account name gives the issuer as the login.
-function hasOwnLogin({ login, title }) {
+export function hasOwnLogin({ login, title }) {
   return login !== '' && login !== title;
 }
 

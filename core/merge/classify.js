@@ -18,6 +18,10 @@ function hasSameSecretsAndNotes(first, second) {
   );
 }
 
+function addsHosts({ otherHosts = [] }, saved) {
+  return otherHosts.some((host) => !saved.otherHosts?.includes(host));
+}
+
 /** Combining must lose nothing: neither may have a password or a key that differs from the other's. */
 export function canCombine(first, second) {
   const passwordsAgree = !first.password || !second.password || first.password === second.password;
@@ -41,6 +45,7 @@ function createConflict(incoming, candidates) {
     incoming.password !== saved.password && 'password',
     !isSameOtp(incoming.otp, saved.otp) && 'otpSecret',
     incoming.notes !== saved.notes && 'notes',
+    addsHosts(incoming, saved) && 'otherHosts',
   ].filter(Boolean);
   const defaultChoice = isSuperseded(incoming, saved) ? 'skip' : choices[0];
   return { id: incoming.id, incoming, saved, differences, choices, defaultChoice };
@@ -67,7 +72,9 @@ export async function classifyAccounts(incomingAccounts, savedAccounts) {
     const candidates = savedByKey.get(getDuplicateKey(account) ?? fingerprint) ?? [];
     const isIdentical =
       fingerprints.has(fingerprint) ||
-      candidates.some((candidate) => hasSameSecretsAndNotes(account, candidate)) ||
+      candidates.some(
+        (candidate) => hasSameSecretsAndNotes(account, candidate) && !addsHosts(account, candidate),
+      ) ||
       isAlreadyCombined(account);
     fingerprints.add(fingerprint);
 

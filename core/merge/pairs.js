@@ -7,6 +7,7 @@ import {
   isPasswordOnly,
 } from '../accounts/twins.js';
 import { mapInTimeSlices } from '../async.js';
+import { getHostKey } from '../hosts/savedHost.js';
 import { indexByKeys } from './indexByKeys.js';
 
 function getTwinKeys(account, logins) {
@@ -14,6 +15,12 @@ function getTwinKeys(account, logins) {
   return getServiceNames(account).flatMap((name) =>
     uniqueLogins.map((login) => `${name}\n${login}`),
   );
+}
+
+/** A code with a host of its own belongs only with that host or a subdomain of it. */
+function haveRelatedHosts(codeAccount, passwordAccount) {
+  if (!codeAccount.host.includes('.')) return true;
+  return `.${getHostKey(passwordAccount.host)}`.endsWith(`.${getHostKey(codeAccount.host)}`);
 }
 
 /** Returns `{ id, codeAccount, passwordAccount }` for each match that is unique in both directions. */
@@ -39,6 +46,7 @@ export async function proposePairs(newAccounts, savedAccounts) {
   return pairs.filter(
     ({ codeAccount, passwordAccount }) =>
       pairsByTwin.get(passwordAccount).length === 1 &&
+      haveRelatedHosts(codeAccount, passwordAccount) &&
       (newSet.has(codeAccount) || newSet.has(passwordAccount)),
   );
 }

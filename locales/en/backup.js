@@ -68,6 +68,8 @@ export default {
     duplicateCount_other: '{{count, number}} duplicates',
     skippedCount_one: '{{count, number}} left out',
     skippedCount_other: '{{count, number}} left out',
+    pairCount_one: '{{count, number}} pair to join',
+    pairCount_other: '{{count, number}} pairs to join',
     mode: 'How to import',
     modes: {
       merge: { title: 'Merge', message: 'Add the new accounts and skip identical duplicates.' },

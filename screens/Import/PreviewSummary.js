@@ -14,7 +14,7 @@ const MODES = ['merge', 'replace'];
 
 export function PreviewSummary({ preview, format, mode, onMode, error }) {
   const { t } = useTranslation();
-  const { newAccounts, identicalAccounts, conflicts, skipped } = preview;
+  const { newAccounts, identicalAccounts, conflicts, skipped, pairs } = preview;
   const counts = t('import.counts', {
     added: t('import.newCount', { count: newAccounts.length }),
     duplicates: t('import.duplicateCount', { count: identicalAccounts.length + conflicts.length }),
@@ -34,6 +34,13 @@ export function PreviewSummary({ preview, format, mode, onMode, error }) {
         </Text>
         <Inline wraps>
           <Badge icon="document-outline" tone="accent" label={format} />
+          {mode === 'merge' && pairs.length > 0 && (
+            <Badge
+              icon="git-merge-outline"
+              tone="good"
+              label={t('import.pairCount', { count: pairs.length })}
+            />
+          )}
           {skipped.length > 0 && (
             <Badge
               icon="warning-outline"

@@ -54,6 +54,13 @@ describe('duplicates', () => {
     expect(await commit()).toMatchObject([{ ...ACCOUNT_FIELDS, otp: TOTP }]);
   });
 
+  test('one that only adds a host is combined', async () => {
+    const otherHosts = ['login.example.test'];
+    const { commit } = await previewImport([ACCOUNT_FIELDS], [{ ...ACCOUNT_FIELDS, otherHosts }]);
+
+    expect(await commit()).toMatchObject([{ otherHosts }]);
+  });
+
   test('two that add different keys both keep theirs', async () => {
     const incoming = [TOTP, OTHER_TOTP].map((otp) => ({ ...ACCOUNT_FIELDS, otp }));
     const { commit } = await previewImport([ACCOUNT_FIELDS], incoming);
@@ -128,6 +135,28 @@ describe('pairs', () => {
     );
 
     expect(preview.pairs).toHaveLength(expected);
+  });
+
+  test.each([
+    ['vpn.example.test', 'shop.example.test', 0],
+    ['example.org', 'example.test', 0],
+    ['example.test', 'accounts.example.test', 1],
+  ])('code host %s and password host %s give %i pairs', async (codeHost, host, expected) => {
+    const { preview } = await previewImport(
+      [{ ...CODE_ONLY, host: codeHost }],
+      [{ ...ACCOUNT_FIELDS, host }],
+    );
+
+    expect(preview.pairs).toHaveLength(expected);
+  });
+
+  test('a differing login of the code is kept in the notes', async () => {
+    const { commit } = await previewImport(
+      [ACCOUNT_FIELDS],
+      [{ ...CODE_ONLY, login: 'jane@mail.test' }],
+    );
+
+    expect(await commit()).toMatchObject([{ login: 'jane', notes: 'jane@mail.test' }]);
   });
 
   test('an ambiguous match is not proposed', async () => {
