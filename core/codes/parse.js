@@ -92,9 +92,11 @@ const QRAUTH_PARSERS = {
 
 function parseKnownCode(text) {
   if (text.length > MAX_CODE_LENGTH) throw new AppError('codeTooLong');
-  if (isOtpauthUri(text)) return parseOtpCode(text);
   const match = QRAUTH_PREFIX.exec(text);
-  if (!match) throw new AppError('unknownCode');
+  if (!match && !isOtpauthUri(text)) throw new AppError('unknownCode');
+  // A second line would otherwise become part of the last value.
+  if (/[\r\n]/.test(text)) throw new AppError('malformedCode');
+  if (!match) return parseOtpCode(text);
   const [prefix, kind] = match;
   return QRAUTH_PARSERS[kind.toLowerCase()](text.slice(prefix.length));
 }

@@ -29,6 +29,7 @@ export default {
   httpRefused:
     'It uses HTTP, so anyone on the network could read your password. Nothing is sent unless you turn on “Allow HTTP sites” in Settings.',
   httpUnconfirmed: 'Sending over HTTP needs your confirmation each time.',
+  stillSending: 'This code is still being sent for another account. Wait a moment.',
   hostMismatch: 'This account belongs to another host, so nothing was sent.',
 
   cancelled: 'Cancelled. Nothing was changed.',
@@ -43,6 +44,7 @@ export default {
 
   notTransferCode: 'This code isn’t part of the transfer. Show the next transfer code.',
   notOtpCode: 'This isn’t a two-factor setup code. Try another one.',
+  severalCodes: 'There is more than one code here. Crop the photo to the one you want.',
   clipboardEmpty: 'There’s nothing to paste. Copy a code’s text first.',
   noCodeInPhoto_one: 'No QR code was found in {{count}} photo. Try a sharper one.',
   noCodeInPhoto_other: 'No QR code was found in {{count}} photos. Try sharper ones.',

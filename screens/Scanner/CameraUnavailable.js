@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.js';
 import { Page } from '../../components/Page.js';
 import { StatusPanel } from '../../components/StatusPanel.js';
-import { useCore, useServices } from '../../contexts/CoreContext.js';
+import { useServices } from '../../contexts/CoreContext.js';
 import { useAction } from '../../hooks/useAction.js';
 
 export function CameraUnavailable({ reason, sources, children }) {
   const { t } = useTranslation();
-  const { lock } = useCore();
   const { systemSettings } = useServices();
-  const [openSettings] = useAction(() => lock.runWithGracePeriod(systemSettings.open));
+  const [openSettings] = useAction(systemSettings.open);
 
   return (
     <Page title={t('scanner.title')}>

@@ -1,10 +1,11 @@
 // Passes texts from the camera, photos and the clipboard to one handler, with a toast for a refusal.
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TOAST_DURATION_MS } from '../../constants/timings.js';
 import { useCore, useServices } from '../../contexts/CoreContext.js';
 import { useToast } from '../../contexts/ToastContext.js';
+import { selectCodeText } from '../../core/codes/selectText.js';
 import { AppError } from '../../core/errors.js';
 import { useAction } from '../../hooks/useAction.js';
 import { describeError } from '../../utils/describeError.js';
@@ -17,6 +18,14 @@ export function useCodeSources(onText) {
   const showToast = useToast();
   const isFinished = useRef(false);
   const lastBarcode = useRef({ text: null, time: 0 });
+
+  // A photo can finish decoding after the scanner has been closed.
+  useEffect(() => {
+    isFinished.current = false;
+    return () => {
+      isFinished.current = true;
+    };
+  }, []);
 
   function submitText(text, source) {
     if (isFinished.current) return;
@@ -42,8 +51,8 @@ export function useCodeSources(onText) {
   const [readPhotos] = useAction(async () => {
     const textsByPhoto = await lock.runWithGracePeriod(photos.pickCodes);
     if (!textsByPhoto) return;
-    const texts = [...new Set(textsByPhoto.flat())];
-    if (texts.length > 0) submitText(texts.join('\n'), 'photo');
+    const texts = textsByPhoto.flat();
+    if (texts.length > 0) submitText(selectCodeText(texts), 'photo');
     const count = textsByPhoto.filter((photoTexts) => photoTexts.length === 0).length;
     if (count > 0) throw new AppError('noCodeInPhoto', { count });
   });

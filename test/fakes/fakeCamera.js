@@ -10,6 +10,9 @@ export function CameraView(props) {
 
 export function useCameraPermissions() {
   const [permission, setPermission] = useState(null);
-  const readPermission = useCallback(async () => setPermission({ ...cameraPermission }), []);
+  const readPermission = useCallback(async () => {
+    setPermission({ ...cameraPermission });
+    return cameraPermission;
+  }, []);
   return [permission, readPermission, readPermission];
 }
