@@ -9,7 +9,6 @@ const LIST_PROPS = {
   initialNumToRender: 8,
   maxToRenderPerBatch: 6,
   windowSize: 5,
-  automaticallyAdjustKeyboardInsets: true,
   keyboardDismissMode: 'on-drag',
   keyboardShouldPersistTaps: 'handled',
 };

@@ -1,10 +1,10 @@
 // The outermost view of a screen: the page colour, the top inset and room for the keyboard.
-import { KeyboardAvoidingView, Platform } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../contexts/AppearanceContext.js';
 
-// Android's edge-to-edge window does not resize for the keyboard. On iOS, scroll views inset themselves.
+// Neither iOS nor Android's edge-to-edge window resizes for the keyboard.
 export function ScreenFrame({ children }) {
   const style = {
     flex: 1,
@@ -12,7 +12,7 @@ export function ScreenFrame({ children }) {
     paddingTop: useSafeAreaInsets().top,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={style}>
+    <KeyboardAvoidingView behavior="padding" style={style}>
       {children}
     </KeyboardAvoidingView>
   );

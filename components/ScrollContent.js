@@ -7,7 +7,6 @@ export function ScrollContent({ children }) {
   return (
     <ScrollView
       tabIndex={0}
-      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -6,8 +6,13 @@ import { Platform } from 'react-native';
 import { useIsCovered } from '../contexts/CoverContext.js';
 import { Field } from './Field.js';
 
-// Android keyboards do not learn from a visible-password field.
-const REVEALED_KEYBOARD = Platform.select({ android: 'visible-password', default: 'default' });
+// Android keyboards do not learn from a visible-password field. The default iOS keyboard would turn
+// a typed ' or -- into a curly quote or a dash.
+const REVEALED_KEYBOARD = Platform.select({
+  android: 'visible-password',
+  ios: 'ascii-capable',
+  default: 'default',
+});
 
 export function SecretField({ label, ...fieldProps }) {
   const { t } = useTranslation();

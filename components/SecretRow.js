@@ -26,7 +26,8 @@ export function SecretRow({ label, value, revealsOnHold }) {
     'aria-label': t('common.holdToShowValue', { label }),
     onPressIn: () => setIsRevealed(true),
     onPressOut: () => setIsRevealed(false),
-    accessibilityActions: [{ name: 'activate' }],
+    accessibilityActions: [{ name: 'activate', label: tapProps['aria-label'] }],
+    onAccessibilityTap: toggleReveal,
     onAccessibilityAction: toggleReveal,
   };
   const revealButton = (

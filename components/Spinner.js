@@ -9,7 +9,11 @@ export function Spinner() {
   const { t } = useTranslation();
   const color = usePalette().accent;
   return (
-    <ActivityIndicator aria-label={t('common.loading')} color={color} style={styles.spinner} />
+    <ActivityIndicator
+      accessibilityLabel={t('common.loading')}
+      color={color}
+      style={styles.spinner}
+    />
   );
 }
 

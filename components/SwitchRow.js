@@ -7,7 +7,7 @@ import { Row } from './Row.js';
 export function SwitchRow({ value, onChange, disabled, ...rowProps }) {
   const control = (
     <Switch
-      aria-label={rowProps.label}
+      accessibilityLabel={rowProps.label}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

@@ -27,6 +27,8 @@ export function TextBox({ action, isMonospace, style, ...props }) {
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
+      smartInsertDelete={false}
+      scrollEnabled={false}
       importantForAutofill="no"
       keyboardAppearance={useScheme()}
       right={actionButton}

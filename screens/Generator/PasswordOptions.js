@@ -32,7 +32,8 @@ function LengthCard({ length, onChange }) {
           onPress={() => onChange(length - 1)}
         />
         <Slider
-          aria-label={t('generator.length')}
+          accessibilityLabel={t('generator.length')}
+          accessibilityValue={{ text: String(length) }}
           aria-valuemin={MIN_PASSWORD_LENGTH}
           aria-valuemax={MAX_PASSWORD_LENGTH}
           aria-valuenow={length}
