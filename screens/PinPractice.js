@@ -7,16 +7,18 @@ import { PinEntry } from '../components/PinEntry.js';
 import { useCore } from '../contexts/CoreContext.js';
 import { useDialog } from '../contexts/DialogContext.js';
 import { useToast } from '../contexts/ToastContext.js';
+import { useScreenExit } from '../hooks/useScreenExit.js';
 
 export default function PinPractice() {
   const { t } = useTranslation();
+  const { goBack } = useScreenExit();
   const { lock } = useCore();
   const showDialog = useDialog();
   const showToast = useToast();
 
   async function checkPin(pin) {
     await lock.verifyPin(pin);
-    router.back();
+    goBack();
     showToast({ text: t('pinPractice.done'), tone: 'good' });
   }
 

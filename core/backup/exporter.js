@@ -21,7 +21,7 @@ export function createExporter({ services: { files, random, clock }, vault, acco
 
   async function shareBackup({ name, text }) {
     // The share sheet is native, so it would be drawn above the lock.
-    if (lock.getState().status !== 'unlocked') return;
+    if (lock.getState().status !== 'unlocked') throw new AppError('vaultLocked');
     try {
       await lock.runWithGracePeriod(() => files.shareFile(name, text));
     } catch {

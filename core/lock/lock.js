@@ -16,6 +16,7 @@ export function createLock({ services, settings, replicas, vault }) {
   const { getState, setState, subscribe } = createObservable({
     status: 'starting',
     isInBackground: false,
+    isLockedByUser: false,
   });
   const attempts = createAttempts({ settings, fileStorage, clock });
   const autoLock = createAutoLock({ settings, clock, onLock: lockNow });
@@ -43,6 +44,12 @@ export function createLock({ services, settings, replicas, vault }) {
     vault.close();
   }
 
+  /** Lock does not prompt by itself after this: face recognition would unlock again at once. */
+  function lockByUser() {
+    setState({ isLockedByUser: true });
+    lockNow();
+  }
+
   async function unlock(readVaultKey) {
     const initialLockRequestCount = lockRequestCount;
     const key = await readVaultKey();
@@ -53,7 +60,7 @@ export function createLock({ services, settings, replicas, vault }) {
     }
     vaultKey = key;
     const opening = vault.open(key);
-    setState({ status: 'unlocked' });
+    setState({ status: 'unlocked', isLockedByUser: false });
     await opening;
   }
 
@@ -139,14 +146,18 @@ export function createLock({ services, settings, replicas, vault }) {
 
   function handleAppState(state) {
     autoLock.handleAppState(state);
-    if (state !== 'inactive') setState({ isInBackground: state === 'background' });
-    if (state === 'background') queue.runExclusive(attempts.clearServedLockout);
+    if (state === 'active') setState({ isInBackground: false });
+    if (state === 'background') {
+      setState({ isInBackground: true, isLockedByUser: false });
+      queue.runExclusive(attempts.clearServedLockout);
+    }
   }
 
   return {
     getState,
     subscribe,
     lockNow,
+    lockByUser,
     handleAppState,
     runWithGracePeriod,
     getLockoutSeconds: attempts.getLockoutSeconds,

@@ -6,24 +6,23 @@ import { createOtpConfig } from '../otp/config.js';
 import { activateAccount, findPendingAccount } from './pending.js';
 
 export function createRegister({ vault, accounts, siteRequests }) {
-  /** A pending account with the same login keeps its secrets, which the site may already have. */
-  function savePendingAccount(code, { title, login, password, otpSecret }) {
-    const pending = findPendingAccount(
-      accounts.getState().accounts,
-      parseTargetUrl(code.url),
-      login,
-    );
+  /** An existing `pending` account keeps its secrets, which the site may already have. */
+  function savePendingAccount(code, { title, login, password, otpSecret }, pending) {
     const secrets = {
       password: pending?.password || password,
       otp: pending?.otp ?? (otpSecret ? createOtpConfig({ secret: otpSecret }) : null),
     };
     const need = ['password', 'otp'].filter((kind) => secrets[kind]);
-    const fields = { title, ...secrets, registration: { url: code.url, sid: code.sid, need } };
+    const fields = {
+      title,
+      login,
+      ...secrets,
+      registration: { url: code.url, sid: code.sid, need },
+    };
     if (pending) return accounts.updateAccount(pending.id, fields);
     return accounts.createAccount({
       ...getPrefilledAccount(code),
       ...fields,
-      login,
       status: 'pending',
     });
   }
@@ -42,17 +41,27 @@ export function createRegister({ vault, accounts, siteRequests }) {
     return { accountId: account.id, outcome };
   }
 
-  /** `fields` is `{ title, login, password, otpSecret }`. Resolves to `{ accountId, outcome }`. */
-  function send({ code, fields, httpConfirmed }) {
-    return siteRequests.runOncePerSession(code, async () => {
-      siteRequests.assertHttpAllowed(parseTargetUrl(code.url), httpConfirmed);
-      return postRegistration(await savePendingAccount(code, fields), { httpConfirmed });
+  /**
+   * `fields` is `{ title, login, password, otpSecret }`. `refusedAccountId` names a pending account
+   * that gets this new login. Resolves to `{ accountId, outcome, isFirstAttempt }`.
+   */
+  function send({ code, fields, refusedAccountId, httpConfirmed }) {
+    return siteRequests.runOncePerSession(code, fields.login, async () => {
+      const target = parseTargetUrl(code.url);
+      siteRequests.assertHttpAllowed(target, httpConfirmed);
+      const pending = findPendingAccount(accounts.getState().accounts, target, fields.login);
+      const account = await savePendingAccount(
+        code,
+        fields,
+        pending ?? accounts.getAccount(refusedAccountId),
+      );
+      return { ...(await postRegistration(account, { httpConfirmed })), isFirstAttempt: !pending };
     });
   }
 
   function resend({ accountId, httpConfirmed }) {
     const account = accounts.requireAccount(accountId);
-    return siteRequests.runOncePerSession(account.registration, () =>
+    return siteRequests.runOncePerSession(account.registration, account.login, () =>
       postRegistration(account, { httpConfirmed, ignoreOffline: true }),
     );
   }

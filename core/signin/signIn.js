@@ -26,7 +26,7 @@ export function createSignIn({ vault, accounts, records, siteRequests }) {
 
   function send({ code, accountId, httpConfirmed, ignoreOffline }) {
     const { url, sid } = code;
-    return siteRequests.runOncePerSession(code, async () => {
+    return siteRequests.runOncePerSession(code, accountId, async () => {
       const account = accounts.requireAccount(accountId);
       const outcome = await siteRequests.post({ url, sid, account, httpConfirmed, ignoreOffline });
       return logOutcome({ code, accountId }, outcome);

@@ -42,14 +42,19 @@ export function createSiteRequests({ services, settings, vault, accounts }) {
     }
   }
 
-  /** Keeps the vault open for `sendRequest`. A call for a session in flight shares its result. */
-  function runOncePerSession({ url, sid }, sendRequest) {
+  /**
+   * Keeps the vault open for `sendRequest`. While a session has a request in flight, a call with the
+   * same `senderId` shares its result, and any other is refused.
+   */
+  async function runOncePerSession({ url, sid }, senderId, sendRequest) {
     const key = `${url}\n${sid}`;
     if (!requestsInFlight.has(key)) {
-      const request = vault.keepOpen(sendRequest).finally(() => requestsInFlight.delete(key));
-      requestsInFlight.set(key, request);
+      const result = vault.keepOpen(sendRequest).finally(() => requestsInFlight.delete(key));
+      requestsInFlight.set(key, { senderId, result });
     }
-    return requestsInFlight.get(key);
+    const request = requestsInFlight.get(key);
+    if (request.senderId !== senderId) throw new AppError('stillSending');
+    return request.result;
   }
 
   return { getHttpPolicy, assertHttpAllowed, detectOffline, post, runOncePerSession };

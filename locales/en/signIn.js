@@ -110,6 +110,8 @@ export default {
     resendHint: 'Resend uses the same secrets, so it’s safe to try again.',
     mayExist:
       'The account may already exist, so try signing in with it. If that fails, scan a fresh registration code. The same secrets are used.',
+    refusedHint: 'If the login is taken, choose another one. The same secrets are used.',
+    changeLogin: 'Change login',
     resend: 'Resend',
     scanFresh: 'Scan a fresh code',
     viewAccount: 'View account',

@@ -1,5 +1,4 @@
 // Resend for a pending account, and the confirmation once the site accepts it.
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmCode } from '../../components/ConfirmCode.js';
@@ -7,9 +6,8 @@ import { Notice } from '../../components/Notice.js';
 import { PendingRegistration } from '../../components/PendingRegistration.js';
 import { isPending } from '../../core/register/pending.js';
 
-export function PendingSection({ account }) {
+export function PendingSection({ account, outcome, onOutcome }) {
   const { t } = useTranslation();
-  const [outcome, setOutcome] = useState(null);
 
   if (outcome?.result === 'ok') {
     const textKey = outcome.confirmCode ? 'signIn.confirmCode' : 'register.success';
@@ -22,5 +20,5 @@ export function PendingSection({ account }) {
     );
   }
   if (!isPending(account)) return null;
-  return <PendingRegistration account={account} outcome={outcome} onOutcome={setOutcome} />;
+  return <PendingRegistration account={account} outcome={outcome} onOutcome={onOutcome} />;
 }

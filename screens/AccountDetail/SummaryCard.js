@@ -15,11 +15,13 @@ import { useToast } from '../../contexts/ToastContext.js';
 import { isCodeOnly, isPasswordOnly } from '../../core/accounts/twins.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useAccounts } from '../../hooks/useCoreState.js';
+import { useScreenExit } from '../../hooks/useScreenExit.js';
 import { getAccountName } from '../../utils/formatText.js';
 import { getChooserRoute, getDetailRoute, getEditRoute } from '../../utils/routes.js';
 
 function CombineChip({ account }) {
   const { t } = useTranslation();
+  const { replaceScreen } = useScreenExit();
   const { accounts } = useCore();
   const { openForResult } = useScreenResult();
   const showDialog = useDialog();
@@ -36,7 +38,7 @@ function CombineChip({ account }) {
     });
     if (!isConfirmed) return;
     await accounts.combineAccounts(twinId, account.id);
-    router.replace(getDetailRoute(twinId));
+    replaceScreen(getDetailRoute(twinId));
   });
 
   if (!useAccounts().some(isPasswordOnly)) return null;
@@ -51,6 +53,7 @@ function CombineChip({ account }) {
 
 export function SummaryCard({ account }) {
   const { t } = useTranslation();
+  const { goBack } = useScreenExit();
   const { accounts } = useCore();
   const showDialog = useDialog();
   const showToast = useToast();
@@ -65,7 +68,7 @@ export function SummaryCard({ account }) {
     });
     if (!isConfirmed) return;
     await accounts.deleteAccount(account.id);
-    router.back();
+    goBack();
     showToast({ text: t('detail.delete.done'), tone: 'good' });
   });
 

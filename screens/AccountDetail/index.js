@@ -1,5 +1,6 @@
 // Account detail: every field, the live code, the actions and the last sign-ins.
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CredentialsCard } from '../../components/CredentialsCard.js';
@@ -19,6 +20,8 @@ export default function AccountDetail() {
   const { accountId } = useLocalSearchParams();
   const { accounts } = useCore();
   const account = useAccount(accountId);
+  // Held here, so that a confirm code outlives a lock.
+  const [resendOutcome, setResendOutcome] = useState(null);
   const [toggleFavourite] = useAction(() =>
     accounts.updateAccount(accountId, { favourite: !account.favourite }),
   );
@@ -36,7 +39,7 @@ export default function AccountDetail() {
   return (
     <Page title={t('detail.title')} action={favouriteButton}>
       <SummaryCard account={account} />
-      <PendingSection account={account} />
+      <PendingSection account={account} outcome={resendOutcome} onOutcome={setResendOutcome} />
       <CredentialsCard account={account} />
       <OtherFields account={account} />
       <History accountId={accountId} />

@@ -1,20 +1,22 @@
 // Offers to put a scanned OTP key on a saved account instead of a new one.
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../components/Card.js';
 import { Row } from '../../components/Row.js';
+import { MIN_OTP_SECRET_LENGTH } from '../../constants/limits.js';
 import { useCore } from '../../contexts/CoreContext.js';
 import { useScreenResult } from '../../contexts/ScreenResultContext.js';
 import { mergeOtp } from '../../core/accounts/combine.js';
 import { getPrefilledAccount } from '../../core/codes/prefill.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useAccounts } from '../../hooks/useCoreState.js';
+import { useScreenExit } from '../../hooks/useScreenExit.js';
 import { getChooserRoute, getDetailRoute } from '../../utils/routes.js';
 import { useKeyReplacementGuard } from './useKeyReplacementGuard.js';
 
 export function JoinExisting({ code, releaseGuard }) {
   const { t } = useTranslation();
+  const { replaceScreen } = useScreenExit();
   const { accounts } = useCore();
   const { openForResult } = useScreenResult();
   const canSetOtp = useKeyReplacementGuard();
@@ -25,10 +27,11 @@ export function JoinExisting({ code, releaseGuard }) {
     if (!(await canSetOtp(account, otp))) return;
     await accounts.updateAccount(accountId, { otp: mergeOtp(otp, account.otp) });
     releaseGuard();
-    router.replace(getDetailRoute(accountId));
+    replaceScreen(getDetailRoute(accountId));
   });
 
-  if (useAccounts().length === 0) return null;
+  // The form explains why a short key is refused.
+  if (useAccounts().length === 0 || code.fields.secret.length < MIN_OTP_SECRET_LENGTH) return null;
   return (
     <RowGroup>
       <Row

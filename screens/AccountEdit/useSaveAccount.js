@@ -1,16 +1,17 @@
 // Saves the form's fields and moves on. A new account that duplicates a saved one raises a question.
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useCore } from '../../contexts/CoreContext.js';
 import { useDialog } from '../../contexts/DialogContext.js';
 import { getSecretUpdate } from '../../core/accounts/combine.js';
+import { useScreenExit } from '../../hooks/useScreenExit.js';
 import { playSuccessHaptic } from '../../utils/haptics.js';
 import { getDetailRoute } from '../../utils/routes.js';
 import { useKeyReplacementGuard } from './useKeyReplacementGuard.js';
 
 export function useSaveAccount({ accountId, scan, releaseGuard }) {
   const { t } = useTranslation();
+  const { goBack, replaceScreen } = useScreenExit();
   const { accounts } = useCore();
   const showDialog = useDialog();
   const canSetOtp = useKeyReplacementGuard();
@@ -45,7 +46,7 @@ export function useSaveAccount({ accountId, scan, releaseGuard }) {
     playSuccessHaptic();
     releaseGuard();
     // Account detail or Sign-in confirm is already beneath this screen.
-    if (accountId || scan?.code.kind === 'signin') router.back();
-    else router.replace(getDetailRoute(account.id));
+    if (accountId || scan?.code.kind === 'signin') goBack();
+    else replaceScreen(getDetailRoute(account.id));
   };
 }

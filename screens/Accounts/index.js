@@ -30,7 +30,11 @@ export default function Accounts() {
 
   const actions = (
     <>
-      <IconButton icon="lock-closed-outline" label={t('accounts.lockNow')} onPress={lock.lockNow} />
+      <IconButton
+        icon="lock-closed-outline"
+        label={t('accounts.lockNow')}
+        onPress={lock.lockByUser}
+      />
       <IconButton
         icon="add"
         size={28}

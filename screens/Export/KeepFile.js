@@ -1,6 +1,5 @@
 // Opens the share sheet, which cannot tell a save from a cancel, and so asks whether the file was kept.
-import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
@@ -12,27 +11,32 @@ import { StatusPanel } from '../../components/StatusPanel.js';
 import { useCore } from '../../contexts/CoreContext.js';
 import { useToast } from '../../contexts/ToastContext.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useCoreState, useIsUnlocked } from '../../hooks/useCoreState.js';
+import { useOnceWhen } from '../../hooks/useOnceWhen.js';
+import { useScreenExit } from '../../hooks/useScreenExit.js';
 import { playSuccessHaptic } from '../../utils/haptics.js';
 
 export function KeepFile({ backup }) {
   const { t } = useTranslation();
+  const { goBack } = useScreenExit();
   const { exporter } = useCore();
   const showToast = useToast();
   const [error, setError] = useState(null);
+  const [wasShared, setWasShared] = useState(false);
+  const isUnlocked = useIsUnlocked();
+  const isInBackground = useCoreState('lock', 'isInBackground');
 
-  useEffect(() => {
-    exporter.shareBackup(backup).catch(setError);
-  }, [backup, exporter]);
-
-  const [shareAgain] = useAction(() => {
+  const [shareBackup] = useAction(async () => {
     setError(null);
-    return exporter.shareBackup(backup);
+    await exporter.shareBackup(backup);
+    setWasShared(true);
   }, setError);
+  useOnceWhen(isUnlocked && !isInBackground, shareBackup);
 
   const [confirmKept, isSaving] = useAction(async () => {
     await exporter.confirmBackupKept(backup);
     playSuccessHaptic();
-    router.back();
+    goBack();
     showToast({ text: t('export.recorded'), tone: 'good' });
   });
 
@@ -40,11 +44,11 @@ export function KeepFile({ backup }) {
     <>
       <Button
         label={t('export.kept')}
-        disabled={Boolean(error)}
+        disabled={!wasShared}
         isBusy={isSaving}
         onPress={confirmKept}
       />
-      <Button variant="tinted" label={t('export.shareAgain')} onPress={shareAgain} />
+      <Button variant="tinted" label={t('export.shareAgain')} onPress={shareBackup} />
     </>
   );
 

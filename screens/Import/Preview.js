@@ -10,6 +10,7 @@ import { Spinner } from '../../components/Spinner.js';
 import { useCore } from '../../contexts/CoreContext.js';
 import { useDialog } from '../../contexts/DialogContext.js';
 import { isPending } from '../../core/register/pending.js';
+import { useExitBlock } from '../../hooks/useExitBlock.js';
 import { useLongTask } from '../../hooks/useLongTask.js';
 import { getAccountName } from '../../utils/formatText.js';
 import { playSuccessHaptic } from '../../utils/haptics.js';
@@ -25,6 +26,7 @@ export function Preview({ content, format, onDone }) {
   const { preview, error } = usePreview(content);
   const [mode, setMode] = useState('merge');
   const [choices, setChoices] = useState({});
+  useExitBlock(task.isRunning);
   const title = t('import.title');
 
   function confirmReplacement() {

@@ -1,11 +1,12 @@
 // Import: a picked file or scanned codes, a passphrase if needed, the preview, and the result.
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressPage } from '../../components/ProgressPage.js';
 import { useCore } from '../../contexts/CoreContext.js';
 import { identifyText } from '../../core/importers/index.js';
 import { useLongTask } from '../../hooks/useLongTask.js';
+import { useOnceWhen } from '../../hooks/useOnceWhen.js';
 import { useScan } from '../../hooks/useScan.js';
 import { ChooseFile } from './ChooseFile.js';
 import { EnterPassphrase } from './EnterPassphrase.js';
@@ -32,14 +33,12 @@ export default function Import() {
     });
   }
 
-  const openScan = useEffectEvent(() => {
-    if (scan?.code.kind !== 'import') return;
+  useOnceWhen(scan?.code.kind === 'import', () => {
     const leavesPlainCopy = scan.source === 'photo';
     task.run((options) =>
       readSource({ source: identifyText(scan.code.text), leavesPlainCopy }, options),
     );
   });
-  useEffect(() => openScan(), []);
 
   if (task.isRunning) {
     return (

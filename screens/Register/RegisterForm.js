@@ -18,6 +18,7 @@ import { findPendingAccount, isPending, listPendingAccounts } from '../../core/r
 import { useAction } from '../../hooks/useAction.js';
 import { useAccounts, useIsVaultOpen } from '../../hooks/useCoreState.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useExitBlock } from '../../hooks/useExitBlock.js';
 import { useIsHttpRefused } from '../../hooks/useIsHttpRefused.js';
 import { useSendConfirmation } from '../../hooks/useSendConfirmation.js';
 import { createFormResolver } from '../../utils/forms.js';
@@ -32,7 +33,7 @@ function getDefaultValues({ login, title }, pendingAccounts, pendingId) {
   return { login: pending?.login ?? login, title: pending?.title ?? title };
 }
 
-export function RegisterForm({ scan: { code, source }, onResult }) {
+export function RegisterForm({ scan: { code, source }, refusedAccountId, onResult }) {
   const { t } = useTranslation();
   const { generator, register } = useCore();
   const { pendingId } = useLocalSearchParams();
@@ -50,7 +51,11 @@ export function RegisterForm({ scan: { code, source }, onResult }) {
     otp: need.includes('otp') ? generators.otp() : '',
   }));
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: getDefaultValues(code.fields, listPendingAccounts(matches, target), pendingId),
+    defaultValues: getDefaultValues(
+      code.fields,
+      listPendingAccounts(matches, target),
+      refusedAccountId ?? pendingId,
+    ),
     resolver: createFormResolver(validateRegisterForm),
   });
 
@@ -63,15 +68,18 @@ export function RegisterForm({ scan: { code, source }, onResult }) {
         password: secrets.password,
         otpSecret: secrets.otp,
       };
-      const result = await register.send({ code, fields, httpConfirmed: true });
+      const result = await register.send({ code, fields, refusedAccountId, httpConfirmed: true });
       playOutcomeHaptic(result.outcome);
       onResult(result);
     }),
   );
   useDiscardGuard(formState.isDirty && !isSending);
+  useExitBlock(isSending);
 
   const typedLogin = useWatch({ control, name: 'login' }).trim();
-  const pending = findPendingAccount(matches, target, typedLogin);
+  const pending =
+    findPendingAccount(matches, target, typedLogin) ??
+    matches.find(({ id }) => id === refusedAccountId);
   const isTaken = matches.some((account) => account.login === typedLogin && !isPending(account));
   const sentSecrets = { password: pending?.password, otp: pending?.otp?.secret };
 

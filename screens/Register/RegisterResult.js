@@ -11,7 +11,7 @@ import { StatusPanel } from '../../components/StatusPanel.js';
 import { useAccount } from '../../hooks/useCoreState.js';
 import { getDetailRoute } from '../../utils/routes.js';
 
-export function RegisterResult({ accountId, outcome, onOutcome }) {
+export function RegisterResult({ accountId, outcome, onOutcome, onChangeLogin }) {
   const { t } = useTranslation();
   const account = useAccount(accountId);
   if (!account) return <MissingPage />;
@@ -45,7 +45,12 @@ export function RegisterResult({ accountId, outcome, onOutcome }) {
       >
         {outcome.confirmCode && <ConfirmCode code={outcome.confirmCode} />}
         {!isSuccess && (
-          <PendingRegistration account={account} outcome={outcome} onOutcome={onOutcome} />
+          <PendingRegistration
+            account={account}
+            outcome={outcome}
+            onOutcome={onOutcome}
+            onChangeLogin={onChangeLogin}
+          />
         )}
       </StatusPanel>
     </Page>

@@ -9,8 +9,27 @@ import { RegisterResult } from './RegisterResult.js';
 export default function Register() {
   const scan = useScan();
   const [result, setResult] = useState(null);
+  const [refusedAccountId, setRefusedAccountId] = useState(undefined);
 
   if (scan?.code.kind !== 'register') return <MissingPage />;
-  if (!result) return <RegisterForm scan={scan} onResult={setResult} />;
-  return <RegisterResult {...result} onOutcome={(outcome) => setResult({ ...result, outcome })} />;
+  if (!result)
+    return <RegisterForm scan={scan} refusedAccountId={refusedAccountId} onResult={setResult} />;
+
+  const { accountId, outcome, isFirstAttempt } = result;
+  // Only a refusal of the very first request proves that the site has no account under this login.
+  const canChangeLogin = isFirstAttempt && outcome.reason === 'siteRefused';
+
+  function returnToForm() {
+    setRefusedAccountId(accountId);
+    setResult(null);
+  }
+
+  return (
+    <RegisterResult
+      accountId={accountId}
+      outcome={outcome}
+      onOutcome={(nextOutcome) => setResult({ accountId, outcome: nextOutcome })}
+      onChangeLogin={canChangeLogin ? returnToForm : undefined}
+    />
+  );
 }

@@ -8,10 +8,12 @@ import { PinEntry } from '../../components/PinEntry.js';
 import { useCore } from '../../contexts/CoreContext.js';
 import { useIsCovered } from '../../contexts/CoverContext.js';
 import { useToast } from '../../contexts/ToastContext.js';
+import { useScreenExit } from '../../hooks/useScreenExit.js';
 import { playSuccessHaptic } from '../../utils/haptics.js';
 
 export default function ChangePin() {
   const { t } = useTranslation();
+  const { goBack } = useScreenExit();
   const { lock } = useCore();
   const showToast = useToast();
   const [currentPin, setCurrentPin] = useState(null);
@@ -21,7 +23,7 @@ export default function ChangePin() {
   async function changePin(newPin) {
     await lock.changePin(currentPin, newPin);
     playSuccessHaptic();
-    router.back();
+    goBack();
     showToast({ text: t('changePin.done'), tone: 'good' });
   }
 

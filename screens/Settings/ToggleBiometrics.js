@@ -5,16 +5,18 @@ import { useTranslation } from 'react-i18next';
 
 import { PinEntry } from '../../components/PinEntry.js';
 import { useCore } from '../../contexts/CoreContext.js';
+import { useScreenExit } from '../../hooks/useScreenExit.js';
 
 export default function ToggleBiometrics() {
   const { t } = useTranslation();
+  const { goBack } = useScreenExit();
   const { lock, settings } = useCore();
   const [isTurningOn] = useState(() => !settings.getState().biometricEnabled);
 
   async function applyChange(pin) {
     await lock.verifyPin(pin);
     await (isTurningOn ? lock.enableBiometrics(t('lock.enablePrompt')) : lock.disableBiometrics());
-    router.back();
+    goBack();
   }
 
   return (

@@ -9,7 +9,7 @@ import { Page } from '../../components/Page.js';
 import { Section } from '../../components/Section.js';
 import { StatusPanel } from '../../components/StatusPanel.js';
 
-export function OfflinePanel({ host, source, account, outcome, isSending, onRetry }) {
+export function OfflinePanel({ host, source, account, outcome, isSending, onRetry, onBack }) {
   const { t } = useTranslation();
   const retryLabel = t(outcome.reason === 'offline' ? 'offline.tryAnyway' : 'common.retry');
   const footer = (
@@ -20,7 +20,7 @@ export function OfflinePanel({ host, source, account, outcome, isSending, onRetr
   );
 
   return (
-    <Page title={t('offline.title')} footer={footer}>
+    <Page title={t('offline.title')} footer={footer} onBack={onBack}>
       <StatusPanel
         isCompact
         isResult

@@ -32,7 +32,16 @@ function SignInFlow({ scan }) {
   );
   const [chosenId, setChosenId] = useState(null);
   const account = matches.length === 1 ? matches[0] : matches.find(({ id }) => id === chosenId);
-  const { outcome, send, isSending } = useSignIn({ scan, target, accountId: account?.id });
+  const { outcome, send, isSending, clearOutcome } = useSignIn({
+    scan,
+    target,
+    accountId: account?.id,
+  });
+
+  function chooseAgain() {
+    setChosenId(null);
+    clearOutcome();
+  }
 
   if (outcome && account) {
     const Result = OFFLINE_REASONS.includes(outcome.reason) ? OfflinePanel : SignInResult;
@@ -44,6 +53,7 @@ function SignInFlow({ scan }) {
         outcome={outcome}
         isSending={isSending}
         onRetry={send}
+        onBack={matches.length > 1 && !isSending ? chooseAgain : undefined}
       />
     );
   }

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useCore } from '../../contexts/CoreContext.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useExitBlock } from '../../hooks/useExitBlock.js';
 import { useSendConfirmation } from '../../hooks/useSendConfirmation.js';
 import { playOutcomeHaptic } from '../../utils/haptics.js';
 
@@ -31,5 +32,12 @@ export function useSignIn({ scan: { code, source }, target, accountId }) {
     setOutcome(nextOutcome);
   });
 
-  return { outcome, send, isSending };
+  useExitBlock(isSending);
+
+  function clearOutcome() {
+    hasCheckedConnection.current = false;
+    setOutcome(null);
+  }
+
+  return { outcome, send, isSending, clearOutcome };
 }

@@ -10,6 +10,7 @@ test.beforeEach(async ({ app }) => {
 
 test('a fingerprint unlocks the vault', async ({ app }) => {
   await app.getButton('Lock now').click();
+  await app.getButton('Use fingerprint').click();
 
   await app.answerSystemDialog('Touch the sensor');
 
@@ -20,6 +21,7 @@ test('a cancelled prompt leaves the vault locked, and the PIN still unlocks it',
   app,
 }) => {
   await app.getButton('Lock now').click();
+  await app.getButton('Use fingerprint').click();
 
   await app.answerSystemDialog('Cancel');
 
@@ -31,6 +33,7 @@ test('a cancelled prompt leaves the vault locked, and the PIN still unlocks it',
 for (const fingerprint of ['changed', 'none']) {
   test(`enrolment "${fingerprint}" turns fingerprint unlock off`, async ({ app, page }) => {
     await app.getButton('Lock now').click();
+    await app.getButton('Use fingerprint').click();
     await app.answerSystemDialog('Cancel');
     await app.setSwitches({ fingerprint });
 
@@ -45,6 +48,7 @@ for (const fingerprint of ['changed', 'none']) {
 
 test('a fingerprint unlocks the vault after a cold start', async ({ app }) => {
   await app.getButton('Lock now').click();
+  await app.getButton('Use fingerprint').click();
   await app.answerSystemDialog('Cancel');
 
   await app.restartApp();

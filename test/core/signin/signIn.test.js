@@ -83,6 +83,15 @@ test('a double tap sends once', async () => {
   expect(site.requests).toHaveLength(1);
 });
 
+test('a second account cannot share the result of a request in flight', async () => {
+  const { core, send } = await setUp();
+  const other = await core.accounts.createAccount({ ...ACCOUNT_FIELDS, login: 'john' });
+  const firstRequest = send();
+
+  await expect(send({ accountId: other.id })).rejects.toMatchObject({ code: 'stillSending' });
+  await firstRequest;
+});
+
 test('an account is never sent to another host', async () => {
   const { send } = await setUp();
   const code = createSignInCode('https://login.example.test/auth');
