@@ -66,6 +66,8 @@ export default {
     duplicateCount_other: '{{count, number}} duplicadas',
     skippedCount_one: '{{count, number}} excluida',
     skippedCount_other: '{{count, number}} excluidas',
+    pairCount_one: '{{count, number}} par para combinar',
+    pairCount_other: '{{count, number}} pares para combinar',
     mode: 'Cómo importar',
     modes: {
       merge: { title: 'Fusionar', message: 'Añade las cuentas nuevas y omite las idénticas.' },

@@ -7,6 +7,7 @@ export default {
   newerFormat:
     'Esta bóveda se guardó con una versión más reciente de Scanlatch. Actualiza la app para modificarla.',
   vaultLocked: 'La bóveda se bloqueó mientras tanto. Vuelve a intentarlo.',
+  historyDamaged: 'Este historial está dañado y no se puede leer. La cuenta está intacta.',
   accountNotFound: 'Esta cuenta ya no está en la bóveda.',
   cannotCombine: 'Ambas cuentas tienen contraseña o clave 2FA, así que no se pueden combinar.',
   tooManyAccounts:
@@ -31,6 +32,7 @@ export default {
   httpRefused:
     'Usa HTTP, así que cualquiera en la red podría leer tu contraseña. No se enviará nada a menos que actives «Permitir sitios HTTP» en Ajustes.',
   httpUnconfirmed: 'Cada envío por HTTP requiere tu confirmación.',
+  stillSending: 'Este código aún se está enviando para otra cuenta. Espera un momento.',
   hostMismatch: 'Esta cuenta es de otro dominio, así que no se envió nada.',
   cancelled: 'Cancelado. No se cambió nada.',
   wrongPassphrase: 'Frase secreta incorrecta o archivo dañado',
@@ -45,6 +47,7 @@ export default {
     'No se pudo crear la copia de seguridad. Libera espacio en el teléfono y vuelve a intentarlo.',
   notTransferCode: 'Este código no es parte de la transferencia. Muestra el siguiente.',
   notOtpCode: 'No es un código de configuración 2FA. Prueba con otro.',
+  severalCodes: 'Hay más de un código. Recorta la foto para dejar solo el que quieres.',
   clipboardEmpty: 'No hay nada que pegar. Copia primero el texto de un código.',
   noCodeInPhoto_one:
     'No se encontró ningún código QR en {{count}} foto. Prueba con una más nítida.',

@@ -113,6 +113,8 @@ export default {
     resendHint: '«Reenviar» usa las mismas credenciales, así que puedes reintentarlo sin riesgo.',
     mayExist:
       'Puede que la cuenta ya exista: prueba a iniciar sesión. Si no funciona, escanea un código de registro nuevo. Se usarán las mismas credenciales.',
+    refusedHint: 'Si el usuario ya existe, elige otro. Se usarán las mismas credenciales.',
+    changeLogin: 'Cambiar usuario',
     resend: 'Reenviar',
     scanFresh: 'Escanear otro código',
     viewAccount: 'Ver cuenta',

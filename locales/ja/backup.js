@@ -64,6 +64,7 @@ export default {
     newCount_other: '新規{{count, number}}件',
     duplicateCount_other: '重複{{count, number}}件',
     skippedCount_other: '対象外{{count, number}}件',
+    pairCount_other: '統合するペア{{count, number}}組',
     mode: 'インポート方法',
     modes: {
       merge: { title: '追加', message: '新しいアカウントを追加し、同一のものはスキップします。' },

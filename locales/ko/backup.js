@@ -59,6 +59,7 @@ export default {
     newCount_other: '신규 {{count, number}}개',
     duplicateCount_other: '중복 {{count, number}}개',
     skippedCount_other: '제외 {{count, number}}개',
+    pairCount_other: '합칠 항목 {{count, number}}쌍',
     mode: '가져오기 방식',
     modes: {
       merge: { title: '병합', message: '새 계정을 추가하고 똑같은 계정은 건너뜁니다.' },

@@ -5,6 +5,7 @@ export default {
   storageUnavailable: '휴대폰 저장소가 응답하지 않습니다. 앱을 재시작한 뒤 다시 시도하세요.',
   newerFormat: '더 최신 버전의 Scanlatch에서 저장한 보관함입니다. 변경하려면 앱을 업데이트하세요.',
   vaultLocked: '그사이 보관함이 잠겼습니다. 다시 시도하세요.',
+  historyDamaged: '기록이 손상되어 읽을 수 없습니다. 계정에는 문제가 없습니다.',
   accountNotFound: '이 계정은 더 이상 보관함에 없습니다.',
   cannotCombine: '두 계정 모두 비밀번호 또는 2단계 인증 키가 있어 합칠 수 없습니다.',
   tooManyAccounts: '보관함에는 계정을 {{limit, number}}개까지 담을 수 있습니다. 일부를 삭제하세요.',
@@ -24,6 +25,7 @@ export default {
   httpRefused:
     'HTTP를 사용하므로 같은 네트워크의 누구나 비밀번호를 볼 수 있습니다. 설정에서 ‘HTTP 사이트 허용’을 켜지 않으면 아무것도 보내지 않습니다.',
   httpUnconfirmed: 'HTTP로 보내려면 매번 확인이 필요합니다.',
+  stillSending: '이 코드로 다른 계정의 요청을 보내는 중입니다. 잠시 기다려 주세요.',
   hostMismatch: '다른 호스트의 계정이어서 아무것도 보내지 않았습니다.',
   cancelled: '취소했습니다. 변경된 내용은 없습니다.',
   wrongPassphrase: '암호 문구가 틀렸거나 파일이 손상되었습니다',
@@ -36,6 +38,7 @@ export default {
   shareFailed: '백업 파일을 만들지 못했습니다. 휴대폰 저장 공간을 확보한 뒤 다시 시도하세요.',
   notTransferCode: '이번 계정 이전에 속한 코드가 아닙니다. 다음 코드를 비추세요.',
   notOtpCode: '2단계 인증 설정 코드가 아닙니다. 다른 코드를 사용해 보세요.',
+  severalCodes: '코드가 여러 개 있습니다. 원하는 코드만 보이도록 사진을 자르세요.',
   clipboardEmpty: '붙여넣을 내용이 없습니다. 먼저 코드의 텍스트를 복사하세요.',
   noCodeInPhoto_other:
     '사진 {{count}}장에서 QR 코드를 찾지 못했습니다. 더 선명한 사진을 사용해 보세요.',

@@ -54,6 +54,7 @@ export default {
     newCount_other: '新增 {{count, number}} 个',
     duplicateCount_other: '重复 {{count, number}} 个',
     skippedCount_other: '排除 {{count, number}} 个',
+    pairCount_other: '待合并 {{count, number}} 对',
     mode: '导入方式',
     modes: {
       merge: { title: '追加', message: '添加新账户，跳过完全相同的账户。' },

@@ -5,6 +5,7 @@ export default {
   storageUnavailable: '手机存储没有响应。请重启应用后重试。',
   newerFormat: '此保险库由更新版本的 Scanlatch 保存，请更新应用后再修改。',
   vaultLocked: '保险库在此期间已锁定，请重试。',
+  historyDamaged: '历史记录已损坏，无法读取。账户本身不受影响。',
   accountNotFound: '此账户已不在保险库中。',
   cannotCombine: '两个账户都有密码或两步验证密钥，无法合并。',
   tooManyAccounts: '保险库最多可存 {{limit, number}} 个账户，请删除一些以腾出空间。',
@@ -24,6 +25,7 @@ export default {
   httpRefused:
     '该网站使用 HTTP，同一网络中的任何人都可能看到你的密码。除非在“设置”中开启“允许 HTTP 网站”，否则不会发送任何内容。',
   httpUnconfirmed: '每次通过 HTTP 发送都需要你确认。',
+  stillSending: '此二维码正在为另一个账户发送，请稍候。',
   hostMismatch: '此账户属于其他域名，未发送任何内容。',
   cancelled: '已取消，未做任何更改。',
   wrongPassphrase: '密码短语错误或文件已损坏',
@@ -36,6 +38,7 @@ export default {
   shareFailed: '无法写入备份。请清理手机存储空间后重试。',
   notTransferCode: '此二维码不属于本次转移，请出示下一个转移二维码。',
   notOtpCode: '这不是两步验证设置二维码，请换一个试试。',
+  severalCodes: '这里有多个二维码。请裁剪照片，只保留需要的那个。',
   clipboardEmpty: '没有可粘贴的内容，请先复制二维码的文本。',
   noCodeInPhoto_other: '有 {{count}} 张照片中未找到二维码，请换用更清晰的照片。',
 };

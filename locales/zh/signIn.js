@@ -101,6 +101,8 @@ export default {
     resendHint: '“重新发送”会使用相同的凭据，可以放心重试。',
     mayExist:
       '账户可能已经创建，请先试着登录。如果失败，再扫描新的注册二维码，届时会使用相同的凭据。',
+    refusedHint: '如果用户名已被占用，请换一个。密码和密钥保持不变。',
+    changeLogin: '更改用户名',
     resend: '重新发送',
     scanFresh: '扫描新的二维码',
     viewAccount: '查看账户',
