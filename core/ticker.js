@@ -16,7 +16,7 @@ export function createTicker({ lock, clock }) {
     const { status, isInBackground } = lock.getState();
     const shouldRun = listenerCount > 0 && status === 'unlocked' && !isInBackground;
     if (shouldRun && timer === null) emitTick();
-    if (!shouldRun) {
+    if (!shouldRun && timer !== null) {
       clearTimeout(timer);
       timer = null;
     }

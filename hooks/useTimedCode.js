@@ -1,10 +1,10 @@
 // The current time-based code. It follows the shared tick and is computed once per period.
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useReducer } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import { NEXT_CODE_PREVIEW_SECONDS } from '../constants/timings.js';
 import { useCore } from '../contexts/CoreContext.js';
-import { createCodeCache } from '../core/otp/codeCache.js';
+import { getTimedCode } from '../core/otp/codeCache.js';
 import { getRemainingSeconds } from '../core/otp/generate.js';
 
 export function useTimedCode(otp, isVisible) {
@@ -13,14 +13,13 @@ export function useTimedCode(otp, isVisible) {
   const [, rerender] = useReducer((count) => count + 1, 0);
   useEffect(() => (isLive ? ticker.subscribe(rerender) : undefined), [isLive, ticker]);
 
-  const getCode = useMemo(() => createCodeCache(otp), [otp]);
   const unixSeconds = ticker.getUnixSeconds();
   const remainingSeconds = getRemainingSeconds(otp, unixSeconds);
   const isExpiring = remainingSeconds <= NEXT_CODE_PREVIEW_SECONDS;
 
   return {
-    code: getCode(unixSeconds),
-    nextCode: isExpiring ? getCode(unixSeconds + remainingSeconds) : null,
+    code: getTimedCode(otp, unixSeconds),
+    nextCode: isExpiring ? getTimedCode(otp, unixSeconds + remainingSeconds) : null,
     remainingSeconds,
   };
 }
