@@ -20,14 +20,14 @@ const platform = `${process.platform}-${process.arch}`;
 /** hermes-engine-cli has no build for Linux on Arm, for example. */
 export const IS_HERMES_SUPPORTED = platform in EXECUTABLES_BY_PLATFORM;
 
-async function createScript(entryPath) {
+async function createScript(entryPath, input) {
   const { outputFiles } = await build({
     entryPoints: [entryPath],
     inject: [SHIMS_PATH],
     bundle: true,
     format: 'iife',
     // The sources are ES modules, which are strict.
-    banner: { js: '"use strict";' },
+    banner: { js: `"use strict"; globalThis.hermesInput = ${JSON.stringify(input)};` },
     write: false,
     logLevel: 'silent',
   });
@@ -46,8 +46,9 @@ async function createScript(entryPath) {
 /**
  * Resolves with everything that the module at `entryPath` wrote through `console`. Rejects on an
  * uncaught exception or unhandled rejection. The VM runs timers in creation order with no delay.
+ * The module reads the JSON value `input` as `globalThis.hermesInput`.
  */
-export async function runOnHermes(entryPath) {
+export async function runOnHermes(entryPath, input = null) {
   if (!IS_HERMES_SUPPORTED) throw new Error(`hermes-engine-cli has no build for ${platform}`);
   const executablePath = path.resolve(
     'node_modules/hermes-engine-cli',
@@ -56,7 +57,7 @@ export async function runOnHermes(entryPath) {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'scanlatch-hermes-'));
   try {
     const scriptPath = path.join(outputDirectory, 'bundle.js');
-    await writeFile(scriptPath, await createScript(entryPath));
+    await writeFile(scriptPath, await createScript(entryPath, input));
     const { stdout } = await promisify(execFile)(executablePath, ['-O', '-w', scriptPath], {
       maxBuffer: Infinity,
     });
