@@ -7,7 +7,7 @@ export default {
       'Tu bóveda solo se abre en este teléfono. Si lo pierdes, solo podrás recuperarla con una copia de seguridad.',
     reminder: 'Haz una copia de tus cambios',
     status: {
-      outdated: 'Hay cambios sin copia de seguridad',
+      outdated: 'Hay cambios sin copia',
       current: 'No hay cambios pendientes',
       lastExport: 'Última exportación: {{time}}',
     },

@@ -96,7 +96,7 @@ export default {
       '「{{name}}」に保存されているキーは完全に失われます。サイトでもう使っていない場合のみ続けてください。',
   },
   generator: {
-    title: '生成',
+    title: '生成ツール',
     mode: '生成するもの',
     modes: { password: 'パスワード', otp: '2段階認証キー' },
     use: { password: 'このパスワードを使う', otp: 'このキーを使う' },

@@ -48,7 +48,7 @@ export default {
     title: '保管庫チェック',
     offline: 'この端末内でチェックしました。外部には何も送信していません。',
     allGood: 'パスワードに問題はありません',
-    attention_other: '{{count, number}}件のアカウントが要確認です',
+    attention_other: '{{count, number}}件の確認が必要です',
     pending: {
       title: '保留中の登録（{{total, number}}）',
       message: 'サイトから確認が届いていません。開いて再送信してください。',
@@ -94,7 +94,7 @@ export default {
   about: {
     title: 'このアプリについて',
     version: 'バージョン {{version}}',
-    licences: 'オープンソースライセンス',
+    licences: 'ライセンス情報',
     privacy: {
       title: 'プライバシー',
       message:

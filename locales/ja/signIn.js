@@ -25,7 +25,7 @@ export default {
     https: 'HTTPS',
     http: 'HTTP',
     httpRefused: 'このサイトは暗号化されていません',
-    destination: '{{url}}にのみ送信',
+    destination: '送信先は {{url}} のみ',
     source: {
       link: 'このコードはカメラではなくリンクから開かれました。リンクは誰でも送れます。',
       photo: 'このコードはカメラではなく写真から読み取られました。画像は誰でも送れます。',

@@ -75,7 +75,7 @@ export default {
     generateKey: '키 생성',
     scanKey: '키 스캔',
     otpSecretHint: '선택 사항입니다. 사이트에서 2단계 인증을 켤 때 표시됩니다.',
-    more: '더 보기',
+    more: '추가 정보',
     existingGroups: '기존 그룹',
     otherHostsHint: '한 줄에 하나씩 입력하세요. 그곳에도 이 계정으로 로그인할 수 있습니다.',
     duplicate: {

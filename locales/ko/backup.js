@@ -2,7 +2,7 @@
 export default {
   backup: {
     title: '백업 및 가져오기',
-    heading: '다른 곳에 사본을 보관하세요',
+    heading: '사본을 따로 보관하세요',
     message:
       '보관함은 이 휴대폰에서만 열립니다. 휴대폰을 잃어버리면 백업으로만 되찾을 수 있습니다.',
     reminder: '변경 사항을 백업하세요',
@@ -30,7 +30,7 @@ export default {
   },
   import: {
     title: '가져오기',
-    summary: '백업, 인증 앱, 비밀번호 관리자에서',
+    summary: '백업, 인증 앱, 비밀번호 관리자',
     heading: '계정을 옮겨 오세요',
     message:
       'Scanlatch 백업이나 다른 인증 앱 또는 비밀번호 관리자에서 내보낸 파일을 선택하세요. 먼저 미리 보기가 표시됩니다.',
@@ -77,7 +77,7 @@ export default {
         message: '각 쌍이 계정 하나가 됩니다. 서로 맞지 않는 쌍은 끄세요.',
       },
     },
-    differs: '다른 항목: {{fields}}',
+    differs: '차이점: {{fields}}',
     forAll: '모두에 적용',
     choices: { combine: '합치기', keepBoth: '둘 다 유지', skip: '건너뛰기' },
     pair: '비밀번호: {{password}}\n코드: {{code}}',

@@ -42,7 +42,7 @@ export default {
   },
   vaultCheck: {
     title: '保险库检查',
-    offline: '检查在这部手机上完成，未发送任何内容。',
+    offline: '检查在本机完成，未发送任何内容。',
     allGood: '你的密码状况良好',
     attention_other: '{{count, number}} 个账户需要处理',
     pending: {
