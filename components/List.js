@@ -19,12 +19,16 @@ export function List({ bottomSpace = SPACE.lg, ...props }) {
   return <FlatList {...LIST_PROPS} contentContainerStyle={contentStyle} {...props} />;
 }
 
-function renderSectionHeader({ section }) {
+export function ListHeading({ title, note }) {
   return (
     <View style={styles.heading}>
-      <Section title={section.title} note={section.note} />
+      <Section title={title} note={note} />
     </View>
   );
+}
+
+function renderSectionHeader({ section }) {
+  return <ListHeading title={section.title} note={section.note} />;
 }
 
 /** A section has a `title` and an optional `note`. Empty sections are left out. */

@@ -1,11 +1,11 @@
 // Activity: every sign-in, by day, searchable and filtered by result.
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '../components/ChoiceChips.js';
 import { EventRow, RESULT_STYLES } from '../components/EventRow.js';
-import { ListCard, SectionedList } from '../components/List.js';
+import { ListCard, ListHeading, SectionedList } from '../components/List.js';
 import { NoMatches } from '../components/NoMatches.js';
 import { ErrorNotice } from '../components/Notice.js';
 import { ScrollContent } from '../components/ScrollContent.js';
@@ -20,7 +20,7 @@ import { formatDay, formatTime } from '../utils/formatDate.js';
 import { getAccountName } from '../utils/formatText.js';
 import { getDetailRoute } from '../utils/routes.js';
 
-function ActivityRow({ event }) {
+const ActivityRow = memo(function ActivityRow({ event }) {
   const { t, i18n } = useTranslation();
   const account = useAccount(event.accountId);
   if (!account) return null;
@@ -34,12 +34,19 @@ function ActivityRow({ event }) {
       />
     </ListCard>
   );
-}
+});
+
+// Formatting here, and not for every section, costs only the days that are rendered.
+const DayHeading = memo(function DayHeading({ date }) {
+  const { t, i18n } = useTranslation();
+  return <ListHeading title={formatDay(t, date, i18n.language)} />;
+});
 
 const renderEvent = ({ item }) => <ActivityRow event={item} />;
+const renderDayHeading = ({ section }) => <DayHeading date={section.data[0].at} />;
 
 export default function Activity() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const accounts = useAccounts();
   const { events, error } = useEvents();
   const [query, setQuery] = useState('');
@@ -47,12 +54,8 @@ export default function Activity() {
   const deferredQuery = useDeferredValue(query);
   const sections = useMemo(() => {
     const matches = filterEvents(events ?? [], accounts, { query: deferredQuery, result });
-    return groupEventsByDay(matches).map((data) => ({
-      key: data[0].id,
-      title: formatDay(t, data[0].at, i18n.language),
-      data,
-    }));
-  }, [accounts, deferredQuery, events, i18n.language, result, t]);
+    return groupEventsByDay(matches).map((data) => ({ key: data[0].id, data }));
+  }, [accounts, deferredQuery, events, result]);
 
   if (!events?.length) {
     return (
@@ -92,7 +95,9 @@ export default function Activity() {
   return (
     <TabPage title={t('activity.title')} controls={controls}>
       <SectionedList
+        key={result + deferredQuery}
         sections={sections}
+        renderSectionHeader={renderDayHeading}
         renderItem={renderEvent}
         ListEmptyComponent={<NoMatches />}
       />

@@ -20,11 +20,24 @@ function getSearchText(account) {
   return text;
 }
 
-/** Returns the accounts whose title, hosts, login or group contain every word of `query`. */
+// The title is the first line of the search text.
+function hasWordInTitle(account, word) {
+  const text = getSearchText(account);
+  return text.lastIndexOf(word, text.indexOf('\n')) !== -1;
+}
+
+/**
+ * Returns the accounts whose title, hosts, login or group contain every word of `query`. Those with
+ * the first word in their title come first: "gmail" is also part of most logins.
+ */
 export function searchAccounts(accounts, query) {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return accounts;
+
   let matches = accounts;
-  for (const word of foldText(query).split(/\s+/).filter(Boolean)) {
+  for (const word of words) {
     matches = matches.filter((account) => getSearchText(account).includes(word));
   }
-  return matches;
+  const titleMatches = matches.filter((account) => hasWordInTitle(account, words[0]));
+  return titleMatches.concat(matches.filter((account) => !hasWordInTitle(account, words[0])));
 }

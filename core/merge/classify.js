@@ -3,7 +3,7 @@ import { getOtpKey, isSameOtp } from '../accounts/combine.js';
 import { getDuplicateKey } from '../accounts/duplicates.js';
 import { isCodeOnly } from '../accounts/twins.js';
 import { mapInTimeSlices } from '../async.js';
-import { indexByKeys } from './indexByKeys.js';
+import { indexByKeys } from '../indexByKeys.js';
 
 function getFingerprint({ title, host, loginUrl, login, password, notes, otp, group, otherHosts }) {
   const otpKey = otp && getOtpKey(otp);

@@ -8,7 +8,7 @@ import {
 } from '../accounts/twins.js';
 import { mapInTimeSlices } from '../async.js';
 import { getHostKey } from '../hosts/savedHost.js';
-import { indexByKeys } from './indexByKeys.js';
+import { indexByKeys } from '../indexByKeys.js';
 
 function getTwinKeys(account, logins) {
   const uniqueLogins = [...new Set(logins)];

@@ -1,5 +1,5 @@
 // The virtualised account list. Rows outside the viewport do not follow the tick.
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { List } from '../../components/List.js';
@@ -12,9 +12,7 @@ const SCAN_BUTTON_CLEARANCE = 88;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
 const FULL_RANGE = { first: 0, last: Infinity };
 
-/** `filterKey` is empty for the whole list. A new value scrolls back to the top. */
-export function AccountList({ accounts, filterKey }) {
-  const listRef = useRef(null);
+export const AccountList = memo(function AccountList({ accounts, isFiltered }) {
   const [{ first, last }, setVisibleRange] = useState(FULL_RANGE);
 
   const updateVisibleRange = useCallback(({ viewableItems }) => {
@@ -23,23 +21,23 @@ export function AccountList({ accounts, filterKey }) {
     setVisibleRange(indexes.length > 0 ? range : FULL_RANGE);
   }, []);
 
-  useEffect(() => listRef.current.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+  function renderRow({ item: account, index }) {
+    const isNearViewport = index >= first - 1 && index <= last + 1;
+    return <AccountRow account={account} isCodeVisible={isNearViewport && Boolean(account.otp)} />;
+  }
 
   return (
     <List
-      ref={listRef}
       data={accounts}
-      renderItem={({ item, index }) => (
-        <AccountRow account={item} isVisible={index >= first - 1 && index <= last + 1} />
-      )}
+      renderItem={renderRow}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={updateVisibleRange}
-      ListHeaderComponent={filterKey ? null : <VaultNotices style={styles.notices} />}
+      ListHeaderComponent={isFiltered ? null : <VaultNotices style={styles.notices} />}
       ListEmptyComponent={<NoMatches />}
       bottomSpace={SCAN_BUTTON_CLEARANCE}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   notices: { marginBottom: SPACE.md },

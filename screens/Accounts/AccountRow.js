@@ -18,7 +18,7 @@ import { getDetailRoute } from '../../utils/routes.js';
 
 const AVATAR_SIZE = 40;
 
-export const AccountRow = memo(function AccountRow({ account, isVisible }) {
+export const AccountRow = memo(function AccountRow({ account, isCodeVisible }) {
   const { t } = useTranslation();
   const name = getAccountName(t, account);
   const details = getAccountDetails(account);
@@ -47,7 +47,7 @@ export const AccountRow = memo(function AccountRow({ account, isVisible }) {
         {account.favourite && <Icon name="star" tone="caution" size={16} />}
         <Icon name="chevron-forward" size={18} />
       </Touchable>
-      {account.otp && <OtpCode account={account} isVisible={isVisible} style={styles.code} />}
+      {account.otp && <OtpCode account={account} isVisible={isCodeVisible} style={styles.code} />}
     </ListCard>
   );
 });

@@ -78,9 +78,14 @@ export default function Accounts() {
     </>
   );
 
+  // A new key starts at the top with one screen of rows, instead of refilling the whole window.
+  const list = (
+    <AccountList key={filter.key} accounts={filter.matches} isFiltered={filter.key !== ''} />
+  );
+
   return (
     <TabPage title={t('accounts.title')} actions={actions} controls={controls}>
-      {isVaultOpen ? <AccountList accounts={filter.matches} filterKey={filter.key} /> : <Spinner />}
+      {isVaultOpen ? list : <Spinner />}
       <Button
         icon="scan-outline"
         label={t('accounts.scan')}

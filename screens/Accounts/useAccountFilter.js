@@ -9,7 +9,7 @@ export function useAccountFilter(accounts) {
   const sortOrder = useSetting('sortOrder');
   const [query, setQuery] = useState('');
   const [chosenGroup, setGroup] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useDeferredValue(query.trim());
 
   const groups = useMemo(() => countGroups(accounts), [accounts]);
   const group = groups.some(({ name }) => name === chosenGroup) ? chosenGroup : '';

@@ -24,6 +24,15 @@ test.each([
   expect(getTitles(searchAccounts(ACCOUNTS, query))).toEqual(expected);
 });
 
+test('a match in the title comes before a match in the login', () => {
+  const accounts = [
+    { title: 'Bank', host: 'bank.test', login: 'jane@webmail.test' },
+    { title: 'Webmail', host: 'webmail.test', login: 'jane' },
+  ];
+
+  expect(getTitles(searchAccounts(accounts, 'mail'))).toEqual(['Webmail', 'Bank']);
+});
+
 test.each([
   ['name', ['Shop', 'Bank', 'Café Müller', '네이버']],
   ['lastUsed', ['Shop', 'Café Müller', 'Bank', '네이버']],

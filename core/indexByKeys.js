@@ -1,5 +1,5 @@
-// Builds a lookup table over many accounts without holding the JavaScript thread.
-import { mapInTimeSlices } from '../async.js';
+// Builds a lookup table over many items without holding the JavaScript thread.
+import { mapInTimeSlices } from './async.js';
 
 /** Returns a Map from each key that `getKeys(item)` lists to the items that have it. */
 export async function indexByKeys(items, getKeys) {
