@@ -2,7 +2,7 @@
 import { MAX_CODE_LENGTH } from '../../constants/limits.js';
 import { AppError } from '../errors.js';
 import { parseTargetUrl } from '../hosts/targetUrl.js';
-import { isOtpauthUri, parseOtpText } from '../otp/parse.js';
+import { isOtpUri, parseOtpText } from '../otp/parse.js';
 import { decodePercentEscapes, replacePlusBetweenWords, splitQuery } from './query.js';
 
 const QRAUTH_PREFIX = /^qrauth:(?:\/\/)?(signin|account|register)\/?(?:\?|$)/i;
@@ -93,7 +93,7 @@ const QRAUTH_PARSERS = {
 function parseKnownCode(text) {
   if (text.length > MAX_CODE_LENGTH) throw new AppError('codeTooLong');
   const match = QRAUTH_PREFIX.exec(text);
-  if (!match && !isOtpauthUri(text)) throw new AppError('unknownCode');
+  if (!match && !isOtpUri(text)) throw new AppError('unknownCode');
   // A second line would otherwise become part of the last value.
   if (/[\r\n]/.test(text)) throw new AppError('malformedCode');
   if (!match) return parseOtpCode(text);

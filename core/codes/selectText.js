@@ -1,10 +1,10 @@
 // Chooses what to use when photos hold several QR codes, such as a site's code beside an advert's.
 import { AppError } from '../errors.js';
 import { isImportText } from '../importers/index.js';
-import { isOtpauthUri } from '../otp/parse.js';
+import { isOtpUri } from '../otp/parse.js';
 import { parseScannedCode } from './parse.js';
 
-const holdsOtpKeys = (text) => isOtpauthUri(text) || isImportText(text);
+const holdsOtpKeys = (text) => isOtpUri(text) || isImportText(text);
 
 /** OTP keys are joined into one text to import. Of any other kind there must be only one code. */
 export function selectCodeText(texts) {

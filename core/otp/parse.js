@@ -9,8 +9,8 @@ const STEAM_PREFIX = /^steam:\/\//i;
 const QUERY_START = /\?&?[\w.-]+=/;
 const CONFIG_PARAMETERS = ['secret', 'algorithm', 'digits', 'period', 'counter', 'encoder'];
 
-export function isOtpauthUri(text) {
-  return OTPAUTH_PREFIX.test(text);
+export function isOtpUri(text) {
+  return OTPAUTH_PREFIX.test(text) || STEAM_PREFIX.test(text);
 }
 
 function decodeLeniently(text) {
@@ -57,7 +57,7 @@ function parseOtpauthUri(uri) {
 /** Returns { otp, issuer, accountName }, with '' for an absent name, or throws an AppError. */
 export function parseOtpText(text) {
   const trimmedText = text.trim();
-  if (isOtpauthUri(trimmedText)) return parseOtpauthUri(trimmedText);
+  if (OTPAUTH_PREFIX.test(trimmedText)) return parseOtpauthUri(trimmedText);
   const otp = createOtpConfig({
     type: STEAM_PREFIX.test(trimmedText) ? 'steam' : 'totp',
     secret: trimmedText.replace(STEAM_PREFIX, ''),

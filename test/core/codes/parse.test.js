@@ -128,3 +128,10 @@ test.each([
   });
   expect(inputErrors).toHaveProperty(reason);
 });
+
+test('a steam:// key is an OTP code', () => {
+  expect(parseScannedCode('steam://JBSWY3DPEHPK3PXP')).toMatchObject({
+    kind: 'otp',
+    fields: { type: 'steam', digits: 5 },
+  });
+});
