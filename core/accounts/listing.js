@@ -1,5 +1,5 @@
 // Ordering and grouping of the account list. The input is in title order.
-import { matchesTarget } from '../hosts/savedHost.js';
+import { createTargetMatcher } from '../hosts/savedHost.js';
 
 /** Accounts that were never used keep their order, after the others. */
 function sortByLastUse(accounts) {
@@ -10,7 +10,7 @@ function sortByLastUse(accounts) {
 
 /** Returns the accounts that may sign in at `target`, the most recently used first. */
 export function findMatches(accounts, target) {
-  return sortByLastUse(accounts.filter((account) => matchesTarget(account, target)));
+  return sortByLastUse(accounts.filter(createTargetMatcher(target)));
 }
 
 /** Puts favourites first. `sortOrder` is 'name' or 'lastUsed'. */

@@ -41,10 +41,11 @@ function decodeField(text) {
   }
 }
 
-/** Checks and decodes the parsed JSON of a backup file. This needs no passphrase. */
-export function parseBackupEnvelope({ version, kdf, iterations, ...fields }) {
+/** Checks the parsed JSON of a backup file. Decoding `ciphertext` is slow, so it is left for later. */
+export function parseBackupEnvelope({ version, kdf, iterations, ciphertext, ...fields }) {
   if (version !== VERSION || kdf !== KDF_NAME) throw new AppError('unknownBackupVersion');
-  const [salt, iv, ciphertext] = [fields.salt, fields.iv, fields.ciphertext].map(decodeField);
+  if (typeof ciphertext !== 'string') throw new AppError('damagedFile');
+  const [salt, iv] = [fields.salt, fields.iv].map(decodeField);
   const hasValidCount = Number.isSafeInteger(iterations) && iterations > 0;
   if (!hasValidCount || salt.length !== SALT_BYTES || iv.length !== IV_BYTES) {
     throw new AppError('damagedFile');
@@ -54,9 +55,10 @@ export function parseBackupEnvelope({ version, kdf, iterations, ...fields }) {
 
 /** Returns the decrypted JSON value, which the caller still has to validate. */
 export async function decryptBackup({ iterations, salt, iv, ciphertext }, passphrase, task) {
+  const ciphertextBytes = decodeField(ciphertext);
   const key = await deriveKey(passphrase, salt, iterations, task);
   try {
-    return JSON.parse(new TextDecoder().decode(gcm(key, iv).decrypt(ciphertext)));
+    return JSON.parse(new TextDecoder().decode(gcm(key, iv).decrypt(ciphertextBytes)));
   } catch {
     throw new AppError('wrongPassphrase');
   }

@@ -81,11 +81,17 @@ function matchesSavedHost(savedHost, targetHost, targetPort) {
   );
 }
 
-/** Returns whether the host or one of the `otherHosts` of `account` is that of `target`. */
-export function matchesTarget(account, target) {
+/** Returns a predicate: whether an account's host or one of its `otherHosts` is that of `target`. */
+export function createTargetMatcher(target) {
   const targetHost = getComparableHost(target.host);
+  const isOneWord = !targetHost.includes('.');
   const matchesHost = (savedHost) => matchesSavedHost(savedHost, targetHost, target.port);
-  if (matchesHost(account.host) || account.otherHosts?.some(matchesHost)) return true;
-  // A one-word host such as "nas" is not a service name when `loginUrl` has the same host.
-  return getComparableHost(account.host) === targetHost && matchesHost(account.loginUrl ?? '');
+
+  return function matchesAccount({ host, otherHosts, loginUrl }) {
+    if (matchesHost(host) || otherHosts?.some(matchesHost)) return true;
+    // A one-word host such as "nas" is not a service name when `loginUrl` has the same host.
+    return isOneWord && getComparableHost(host) === targetHost && matchesHost(loginUrl ?? '');
+  };
 }
+
+export const matchesTarget = (account, target) => createTargetMatcher(target)(account);
