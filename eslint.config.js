@@ -41,7 +41,7 @@ const importZones = [
 ];
 
 export default defineConfig([
-  globalIgnores(['dist', '**/.expo', 'android', 'ios', 'test-results', 'playwright-report']),
+  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results', 'playwright-report']),
   expoConfig,
   prettierConfig,
   {

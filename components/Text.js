@@ -20,6 +20,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant]}
       style={[
         TYPE_SCALE[variant],

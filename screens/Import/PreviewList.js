@@ -55,7 +55,7 @@ export function PreviewList({ preview, mode, choices, onChoose, header }) {
 
   function renderConflicts({ item: group }) {
     const [{ incoming, differences }] = group;
-    const fields = differences.map((name) => t(`fields.${name}`)).join(', ');
+    const fields = joinDetails(...differences.map((name) => t(`fields.${name}`)));
     const description = `${describeAccount(incoming)}\n${t('import.differs', { fields })}`;
     const texts =
       group.length > 1

@@ -7,10 +7,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton.js';
 import { Column, Inline } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { RADIUS, SPACE } from '../../constants/theme.js';
+import { RADIUS, SIZE, SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../contexts/AppearanceContext.js';
 
 const FRAME_SIZE = 250;
+const MESSAGE_HEIGHT = 104;
+const BUTTON_SIZE = 60;
 const CORNERS = [
   { top: 0, left: 0 },
   { top: 0, right: 0 },
@@ -50,7 +52,7 @@ export function CameraOverlay({ hint, sources, isTorchOn, onToggleTorch, childre
   // The parts above and below the frame share the free height, which centres it on the preview.
   return (
     <SafeAreaView style={styles.overlay}>
-      <Column gap="sm" style={styles.margin}>
+      <Column gap="sm" style={styles.top}>
         <IconButton
           icon="close"
           tone="onCamera"
@@ -76,7 +78,7 @@ export function CameraOverlay({ hint, sources, isTorchOn, onToggleTorch, childre
         </View>
       </Column>
       <Frame />
-      <Inline gap="xxl" style={[styles.margin, styles.buttons]}>
+      <Inline gap="xxl" style={styles.buttons}>
         <RoundButton
           icon="images-outline"
           label={t('scanner.photo')}
@@ -100,8 +102,13 @@ export function CameraOverlay({ hint, sources, isTorchOn, onToggleTorch, childre
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, gap: SPACE.lg, padding: SPACE.lg },
-  margin: { flexGrow: 1, minHeight: 96 },
-  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  top: { flexGrow: 1 },
+  message: {
+    flexGrow: 1,
+    minHeight: MESSAGE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   frame: { width: FRAME_SIZE, height: FRAME_SIZE, flexShrink: 1, alignSelf: 'center' },
   corner: {
     position: 'absolute',
@@ -112,6 +119,18 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.card,
   },
   hint: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, borderRadius: RADIUS.chip },
-  buttons: { justifyContent: 'center' },
-  roundButton: { width: 60, height: 60, borderRadius: 30, borderWidth: 1 },
+  // On a short screen this part gives up its spare height before the frame does.
+  buttons: {
+    flexGrow: 1,
+    flexShrink: 100,
+    flexBasis: SIZE.touchTarget + SPACE.sm + MESSAGE_HEIGHT,
+    minHeight: BUTTON_SIZE,
+    justifyContent: 'center',
+  },
+  roundButton: {
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    borderRadius: BUTTON_SIZE / 2,
+    borderWidth: 1,
+  },
 });

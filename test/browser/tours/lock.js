@@ -47,6 +47,14 @@ async function deleteAccountPages() {
   }
 }
 
+// Runs in the browser. React logs the rendering error that this causes, so the log is muted too.
+function breakRandomSource() {
+  console.error = () => {};
+  crypto.getRandomValues = () => {
+    throw new Error('No entropy');
+  };
+}
+
 export const recoveryTour = {
   vault: SAMPLE_VAULT,
   async run({ app, page, capture }) {
@@ -56,8 +64,19 @@ export const recoveryTour = {
     await app.unlockVault();
     await capture('damaged', 'Part of your vault can’t be read');
 
+    await page.evaluate(breakRandomSource);
+    await app.openTab('Generator');
+    await app.getButton('Restart').waitFor();
+    await page.evaluate(() => delete crypto.getRandomValues);
+    await capture('crash', 'Restart');
+
     await app.setSwitches({ keystore: 'failsReads' });
     await app.restartApp();
     await capture('key-missing', 'This vault’s key is missing');
+    await page.addInitScript(
+      () => (Cache.prototype.match = () => Promise.reject(new Error('I/O'))),
+    );
+    await app.restartApp();
+    await capture('unavailable', 'Your vault can’t be read right now');
   },
 };

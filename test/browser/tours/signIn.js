@@ -74,5 +74,15 @@ export const registerTour = {
     await app.setSwitches({ site: 'up' });
     await app.getButton('Resend').click();
     await capture('created', 'Account created');
+    await app.getButton('Done').click();
+
+    await app.setSwitches({ confirmNumber: true });
+    await app.scanCode(SIGN_IN_CODE);
+    await app.getRadio(/^sam/).click();
+    await capture('two-accounts', 'Sign in as');
+    // The site accepts each one-time code once.
+    await app.clock.advance(30_000);
+    await app.getButton('Send').click();
+    await capture('confirm-number', 'One more step');
   },
 };
