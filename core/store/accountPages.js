@@ -48,8 +48,7 @@ export function createAccountPages(pageStore) {
   let pages = [];
   const pageByAccountId = new Map();
 
-  async function loadPage({ key, count }) {
-    const { content, byteCount } = await pageStore.readPage(key);
+  function loadPage({ key, count }, { content, byteCount }) {
     if (!content) return { key, count, byteCount, accounts: null };
 
     // A rebuilt root lists the newest pages first and may hold older versions of an account.
@@ -62,7 +61,8 @@ export function createAccountPages(pageStore) {
 
   /** Reads the pages that a root names, and returns their accounts. */
   async function load(references) {
-    pages = await mapInTimeSlices(references, loadPage);
+    const results = await pageStore.readPages(references.map(({ key }) => key));
+    pages = references.map((reference, index) => loadPage(reference, results[index]));
     return pages.flatMap((page) => page.accounts ?? []);
   }
 

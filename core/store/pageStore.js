@@ -41,11 +41,23 @@ export function createPageStore({ replicas, random, vaultKey }) {
   }
 
   /** Returns `{ content, byteCount, hasReadError }`; `content` is null when no copy is authentic. */
-  async function readPage(key) {
+  async function decodePage(key, pendingCopies) {
     const decode = (text) => cipher.decrypt(text, key);
-    const { value: bytes, hasReadError } = await replicas.readAndRepair(key, decode);
+    const { value: bytes, hasReadError } = await replicas.readAndRepair(key, decode, pendingCopies);
     const content = bytes && JSON.parse(new TextDecoder().decode(bytes));
     return { content, byteCount: bytes?.length ?? 0, hasReadError };
+  }
+
+  const readPage = (key) => decodePage(key, replicas.readCopies(key));
+
+  /** The stores read the next page while the current one is decrypted. */
+  function readPages(keys) {
+    let nextCopies;
+    return mapInTimeSlices(keys, (key, index) => {
+      const copies = nextCopies ?? replicas.readCopies(key);
+      if (index + 1 < keys.length) nextCopies = replicas.readCopies(keys[index + 1]);
+      return decodePage(key, copies);
+    });
   }
 
   async function removeKeys(keys) {
@@ -81,5 +93,5 @@ export function createPageStore({ replicas, random, vaultKey }) {
 
   const createKey = (kind) => createPageKey(kind, nextGeneration, random);
 
-  return { open, readPage, createKey, commit, removeObsolete };
+  return { open, readPage, readPages, createKey, commit, removeObsolete };
 }

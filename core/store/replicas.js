@@ -24,8 +24,8 @@ export function createReplicas(stores) {
    * Returns `{ value, hasReadError }`. `value` comes from the first copy that `decode` accepts, and
    * is null if there is none. That copy replaces any other that differs from it.
    */
-  async function readAndRepair(key, decode) {
-    const copies = await readCopies(key);
+  async function readAndRepair(key, decode, pendingCopies = readCopies(key)) {
+    const copies = await pendingCopies;
     for (const text of copies) {
       const value = text ? decode(text) : null;
       if (value === null) continue;
