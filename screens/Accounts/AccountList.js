@@ -1,5 +1,6 @@
 // The virtualised account list. Rows outside the viewport do not follow the tick.
-import { memo, useCallback, useState } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { memo, useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { List } from '../../components/List.js';
@@ -13,6 +14,8 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
 const FULL_RANGE = { first: 0, last: Infinity };
 
 export const AccountList = memo(function AccountList({ accounts, isFiltered }) {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const [{ first, last }, setVisibleRange] = useState(FULL_RANGE);
 
   const updateVisibleRange = useCallback(({ viewableItems }) => {
@@ -28,6 +31,7 @@ export const AccountList = memo(function AccountList({ accounts, isFiltered }) {
 
   return (
     <List
+      ref={listRef}
       data={accounts}
       renderItem={renderRow}
       viewabilityConfig={VIEWABILITY_CONFIG}

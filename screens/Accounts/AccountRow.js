@@ -54,12 +54,11 @@ export const AccountRow = memo(function AccountRow({ account, isCodeVisible }) {
 
 const styles = StyleSheet.create({
   summary: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  summaryAboveCode: { paddingBottom: 0 },
+  summaryAboveCode: { paddingBottom: SPACE.xs },
   titleRow: { rowGap: 0 },
   code: {
     paddingLeft: SPACE.lg + AVATAR_SIZE + SPACE.md,
     paddingRight: SPACE.md,
-    paddingTop: SPACE.xs,
     paddingBottom: SPACE.sm,
   },
 });
