@@ -49,6 +49,7 @@ export default defineConfig([
     plugins: { 'import-sort': importSort },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      curly: ['error', 'multi-line'],
       'import-sort/imports': 'error',
       'max-lines': ['error', 300],
     },

@@ -107,8 +107,9 @@ const appPort = await readFreePort('APP_PORT', 8081);
 if (port === appPort) exitWithError('PORT and APP_PORT must be different ports.');
 
 const publicSite = await readPublicSite();
-if (publicSite?.port === appPort)
+if (publicSite?.port === appPort) {
   exitWithError('PUBLIC_URL and APP_PORT must use different ports.');
+}
 
 const demoServer = await startDemoServer({ port, appPort, publicSite }).catch(reportListenError);
 demoServer.setSwitches({ cameraImage: demoServer.accountImage });

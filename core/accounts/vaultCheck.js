@@ -6,8 +6,9 @@ import { isPending } from '../register/pending.js';
 export function checkAccounts(accounts) {
   const withPassword = accounts.filter((account) => account.password);
   const useCounts = new Map();
-  for (const { password } of withPassword)
+  for (const { password } of withPassword) {
     useCounts.set(password, (useCounts.get(password) ?? 0) + 1);
+  }
 
   return {
     pending: accounts.filter(isPending),

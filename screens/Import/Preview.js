@@ -1,5 +1,5 @@
 // What an import will do, with the user's choices, before anything is written.
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
@@ -12,18 +12,19 @@ import { useDialog } from '../../contexts/DialogContext.js';
 import { isPending } from '../../core/register/pending.js';
 import { useExitBlock } from '../../hooks/useExitBlock.js';
 import { useLongTask } from '../../hooks/useLongTask.js';
+import { useVaultQuery } from '../../hooks/useVaultQuery.js';
 import { getAccountName } from '../../utils/formatText.js';
 import { playSuccessHaptic } from '../../utils/haptics.js';
 import { PreviewList } from './PreviewList.js';
 import { PreviewSummary } from './PreviewSummary.js';
-import { usePreview } from './usePreview.js';
 
 export function Preview({ content, format, onDone }) {
   const { t } = useTranslation();
   const { importer, vault } = useCore();
   const showDialog = useDialog();
   const task = useLongTask();
-  const { preview, error } = usePreview(content);
+  const readPreview = useCallback(() => importer.previewImport(content), [content, importer]);
+  const { data: preview, error } = useVaultQuery(readPreview);
   const [mode, setMode] = useState('merge');
   const [choices, setChoices] = useState({});
   useExitBlock(task.isRunning);
@@ -53,10 +54,12 @@ export function Preview({ content, format, onDone }) {
     });
   }
 
-  if (task.isRunning)
+  if (task.isRunning) {
     return <ProgressPage title={title} heading={t('import.saving')} percent={task.percent} />;
-  if (!preview)
+  }
+  if (!preview) {
     return <Page title={title}>{error ? <ErrorNotice error={error} /> : <Spinner />}</Page>;
+  }
 
   const footer = (
     <Button

@@ -12,8 +12,9 @@ export default function Register() {
   const [refusedAccountId, setRefusedAccountId] = useState(undefined);
 
   if (scan?.code.kind !== 'register') return <MissingPage />;
-  if (!result)
+  if (!result) {
     return <RegisterForm scan={scan} refusedAccountId={refusedAccountId} onResult={setResult} />;
+  }
 
   const { accountId, outcome, isFirstAttempt } = result;
   // Only a refusal of the very first request proves that the site has no account under this login.

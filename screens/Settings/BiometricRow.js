@@ -14,8 +14,9 @@ export function BiometricRow() {
   const isEnabled = useSetting('biometricEnabled');
 
   const [startChange] = useAction(async () => {
-    if (!isEnabled && !(await lock.isBiometricAvailable()))
+    if (!isEnabled && !(await lock.isBiometricAvailable())) {
       throw new AppError('biometricUnavailable');
+    }
     router.navigate('/settings/fingerprint');
   });
 

@@ -40,8 +40,9 @@ function readTable(text, header, dialect) {
   function toEntry({ cells, line }) {
     if (line < header.line) return createSkippedLine(line, 'csvRowAboveHeader');
     const entry = readCells(cells, columnsByRank);
-    if (isMisaligned(cells))
+    if (isMisaligned(cells)) {
       return { ...entry, skipReason: 'csvRowMismatch', skipParams: { line } };
+    }
     const getCell = (name) => cells[indexesByName.get(name)] ?? '';
     return Object.assign(entry, reviseEntry?.(entry, getCell));
   }

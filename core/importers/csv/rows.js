@@ -57,8 +57,9 @@ export function parseRows(text, header) {
       throw new AppError('csvQuoteError', { line });
     }
     trimLineEnding(cells, text, meta.cursor);
-    if (rowStart > 0 && !cells.every(isBlankCell) && !isRepeatedHeader(cells))
+    if (rowStart > 0 && !cells.every(isBlankCell) && !isRepeatedHeader(cells)) {
       rows.push({ cells, line });
+    }
     if (rows.length > MAX_ACCOUNT_COUNT) parser.abort();
     line += lineCount;
     rowStart = meta.cursor;

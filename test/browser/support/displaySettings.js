@@ -54,8 +54,9 @@ export function findClippedTexts(page) {
         if (mode === 'auto' || mode === 'scroll') return false;
         if (mode === 'visible' && box.id !== 'root') continue;
         const limits = box.getBoundingClientRect();
-        if (bounds[start] < limits[start] - TOLERANCE || bounds[end] > limits[end] + TOLERANCE)
+        if (bounds[start] < limits[start] - TOLERANCE || bounds[end] > limits[end] + TOLERANCE) {
           return true;
+        }
       }
       return false;
     }

@@ -22,8 +22,9 @@ jest.mock('@noble/hashes/pbkdf2.js', () => {
   const keysByInput = new Map();
   function pbkdf2(_, password, salt, { c, dkLen }) {
     const input = [password, salt, c, dkLen].map((value) => JSON.stringify(value)).join();
-    if (!keysByInput.has(input))
+    if (!keysByInput.has(input)) {
       keysByInput.set(input, pbkdf2Sync(password, salt, c, dkLen, 'sha256'));
+    }
     return keysByInput.get(input);
   }
   return { pbkdf2, pbkdf2Async: async (...parameters) => pbkdf2(...parameters) };
