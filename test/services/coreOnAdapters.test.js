@@ -3,7 +3,7 @@ import './native/install.js';
 
 import * as services from '../../services/index.js';
 import { createUnlockedCore, restartAndUnlock, startCore } from '../support/createTestCore.js';
-import { listAppFiles } from './native/install.js';
+import { listAppFiles } from './native/appFiles.js';
 import { advanceNativeTime, setAppState } from './native/lifecycle.js';
 import { phone } from './native/phone.js';
 

@@ -1,8 +1,10 @@
 // The file and photo adapters.
+import './native/install.js';
+
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { files, fileStorage, photos } from '../../services/index.js';
-import { listAppFiles } from './native/install.js';
+import { listAppFiles } from './native/appFiles.js';
 import { phone } from './native/phone.js';
 
 const DOCUMENT = { name: 'my passwords.csv', text: 'login,password' };

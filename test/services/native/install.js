@@ -1,16 +1,10 @@
 // Installs the mocked native modules beneath the libraries' real JavaScript. Import this first.
-import { Paths } from 'expo-file-system';
 import { AppState, NativeModules } from 'react-native';
 
+import { APP_DIRECTORIES } from './appFiles.js';
 import { addAppStateListener, RNBackgroundTimer, setAppState } from './lifecycle.js';
 import { resetPhone } from './phone.js';
-import {
-  ExpoCamera,
-  ExpoDocumentPicker,
-  ExponentImagePicker,
-  ExpoSharing,
-  temporaryDirectory,
-} from './pickers.js';
+import { ExpoCamera, ExpoDocumentPicker, ExponentImagePicker, ExpoSharing } from './pickers.js';
 import { ExpoLocalAuthentication, ExpoSecureStore } from './security.js';
 import {
   ExpoClipboard,
@@ -38,7 +32,6 @@ const EXPO_MODULES = {
   // Null in every build except Expo Go.
   ExpoGo: null,
 };
-const APP_DIRECTORIES = [Paths.document, Paths.cache, temporaryDirectory];
 
 const modulesCore = jest.requireMock('expo-modules-core');
 const requirePresetModule = modulesCore.requireNativeModule;
@@ -56,12 +49,3 @@ beforeEach(() => {
     directory.create({ intermediates: true });
   }
 });
-
-function listFilesRecursively(directory) {
-  return directory.list().flatMap((entry) => (entry.list ? listFilesRecursively(entry) : entry));
-}
-
-/** Every file in the app's documents, cache and temporary directories. */
-export function listAppFiles() {
-  return APP_DIRECTORIES.flatMap(listFilesRecursively);
-}
