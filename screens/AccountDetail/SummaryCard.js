@@ -15,13 +15,11 @@ import { useToast } from '../../contexts/ToastContext.js';
 import { isCodeOnly, isPasswordOnly } from '../../core/accounts/twins.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useAccounts } from '../../hooks/useCoreState.js';
-import { useScreenExit } from '../../hooks/useScreenExit.js';
 import { getAccountName } from '../../utils/formatText.js';
-import { getChooserRoute, getDetailRoute, getEditRoute } from '../../utils/routes.js';
+import { getChooserRoute, getEditRoute } from '../../utils/routes.js';
 
-function CombineChip({ account }) {
+function CombineChip({ account, onCombined }) {
   const { t } = useTranslation();
-  const { replaceScreen } = useScreenExit();
   const { accounts } = useCore();
   const { openForResult } = useScreenResult();
   const showDialog = useDialog();
@@ -38,7 +36,7 @@ function CombineChip({ account }) {
     });
     if (!isConfirmed) return;
     await accounts.combineAccounts(twinId, account.id);
-    replaceScreen(getDetailRoute(twinId));
+    onCombined(twinId);
   });
 
   if (!useAccounts().some(isPasswordOnly)) return null;
@@ -51,9 +49,8 @@ function CombineChip({ account }) {
   );
 }
 
-export function SummaryCard({ account }) {
+export function SummaryCard({ account, onDeleted, onCombined }) {
   const { t } = useTranslation();
-  const { goBack } = useScreenExit();
   const { accounts } = useCore();
   const showDialog = useDialog();
   const showToast = useToast();
@@ -68,7 +65,7 @@ export function SummaryCard({ account }) {
     });
     if (!isConfirmed) return;
     await accounts.deleteAccount(account.id);
-    goBack();
+    onDeleted();
     showToast({ text: t('detail.delete.done'), tone: 'good' });
   });
 
@@ -98,7 +95,9 @@ export function SummaryCard({ account }) {
           label={t('common.edit')}
           onPress={() => router.navigate(getEditRoute({ accountId: account.id }))}
         />
-        {isCodeOnly(account) && !isPending && <CombineChip account={account} />}
+        {isCodeOnly(account) && !isPending && (
+          <CombineChip account={account} onCombined={onCombined} />
+        )}
         <ActionChip
           icon="trash-outline"
           tone="danger"

@@ -10,6 +10,8 @@ import { Page } from '../../components/Page.js';
 import { useCore } from '../../contexts/CoreContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useAccount } from '../../hooks/useCoreState.js';
+import { useScreenExit } from '../../hooks/useScreenExit.js';
+import { getDetailRoute } from '../../utils/routes.js';
 import { History } from './History.js';
 import { OtherFields } from './OtherFields.js';
 import { PendingSection } from './PendingSection.js';
@@ -20,6 +22,7 @@ export default function AccountDetail() {
   const { accountId } = useLocalSearchParams();
   const { accounts } = useCore();
   const account = useAccount(accountId);
+  const { goBack, replaceScreen } = useScreenExit();
   // Held here, so that a confirm code outlives a lock.
   const [resendOutcome, setResendOutcome] = useState(null);
   const [toggleFavourite] = useAction(() =>
@@ -38,7 +41,11 @@ export default function AccountDetail() {
 
   return (
     <Page title={t('detail.title')} action={favouriteButton}>
-      <SummaryCard account={account} />
+      <SummaryCard
+        account={account}
+        onDeleted={goBack}
+        onCombined={(twinId) => replaceScreen(getDetailRoute(twinId))}
+      />
       <PendingSection account={account} outcome={resendOutcome} onOutcome={setResendOutcome} />
       <CredentialsCard account={account} />
       <OtherFields account={account} />
