@@ -72,8 +72,8 @@ function isWithinOneEdit(first, second) {
 /** As in example.test.evil.test or example-test.evil.test. A true subdomain is no imitation. */
 function isEmbedded(saved, target) {
   if (target.length < saved.length || target.endsWith(`.${saved}`)) return false;
-  const delimit = (host) => `.${host.replace(/-/g, '.')}.`;
-  return delimit(target).includes(delimit(saved));
+  const delimitLabels = (host) => `.${host.replace(/-/g, '.')}.`;
+  return delimitLabels(target).includes(delimitLabels(saved));
 }
 
 function isSimilar(saved, target) {

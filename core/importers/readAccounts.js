@@ -57,7 +57,7 @@ export async function readAccounts(source, { passphrase = '', onProgress, signal
   function addRecord(record, index) {
     assertNotCancelled(signal);
     let entry = record;
-    const describe = (reason, params = {}) => ({
+    const describeEntry = (reason, params = {}) => ({
       name: getEntryName(entry, index),
       reason,
       params,
@@ -66,11 +66,11 @@ export async function readAccounts(source, { passphrase = '', onProgress, signal
       entry = toEntry(record);
       const { account, hasUnusableOtp } = convert(entry);
       result.accounts.push(account);
-      if (hasUnusableOtp) result.warnings.push(describe('otpKeptInNotes'));
-      if (entry.hasPasskey) result.skipped.push(describe('passkeyLeftOut'));
+      if (hasUnusableOtp) result.warnings.push(describeEntry('otpKeptInNotes'));
+      if (entry.hasPasskey) result.skipped.push(describeEntry('passkeyLeftOut'));
     } catch (error) {
       const { code, params } = toAppError(error, 'unreadableEntry');
-      result.skipped.push(describe(code, params));
+      result.skipped.push(describeEntry(code, params));
     }
   }
 

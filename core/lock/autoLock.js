@@ -6,28 +6,32 @@ const CLOCK_DRIFT_TOLERANCE_MS = 2 * SECOND_MS;
 
 export function createAutoLock({ settings, clock, onLock }) {
   let systemUiCount = 0;
-  let departure = null;
+  let backgroundStart = null;
 
-  function recordDeparture() {
+  function recordBackgroundStart() {
     const settingMs = settings.getState().autoLockMinutes * MINUTE_MS;
     const limitMs = Math.max(settingMs, systemUiCount > 0 ? SYSTEM_UI_GRACE_PERIOD_MS : 0);
-    departure = { limitMs, wallTime: clock.getWallTime(), monotonicTime: clock.getMonotonicTime() };
+    backgroundStart = {
+      limitMs,
+      wallTime: clock.getWallTime(),
+      monotonicTime: clock.getMonotonicTime(),
+    };
     if (limitMs === 0) onLock();
   }
 
   // The monotonic clock can stop while the device sleeps, and the wall clock can be changed.
-  function checkTimeAway() {
-    const wallMs = clock.getWallTime() - departure.wallTime;
-    const monotonicMs = clock.getMonotonicTime() - departure.monotonicTime;
+  function checkBackgroundDuration() {
+    const wallMs = clock.getWallTime() - backgroundStart.wallTime;
+    const monotonicMs = clock.getMonotonicTime() - backgroundStart.monotonicTime;
     const isClockSetBack = wallMs < Math.max(0, monotonicMs - CLOCK_DRIFT_TOLERANCE_MS);
-    const hasExpired = Math.max(wallMs, monotonicMs) >= departure.limitMs;
-    departure = null;
+    const hasExpired = Math.max(wallMs, monotonicMs) >= backgroundStart.limitMs;
+    backgroundStart = null;
     if (isClockSetBack || hasExpired) onLock();
   }
 
   function handleAppState(state) {
-    if (state === 'background' && !departure) recordDeparture();
-    if (state === 'active' && departure) checkTimeAway();
+    if (state === 'background' && !backgroundStart) recordBackgroundStart();
+    if (state === 'active' && backgroundStart) checkBackgroundDuration();
   }
 
   /** Wraps a picker, prompt or share sheet, which Android reports as the app leaving. */

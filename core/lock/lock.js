@@ -50,7 +50,7 @@ export function createLock({ services, settings, replicas, vault }) {
     lockNow();
   }
 
-  async function unlock(readVaultKey) {
+  async function unlockWithKey(readVaultKey) {
     const initialLockRequestCount = lockRequestCount;
     const key = await readVaultKey();
     // The auto-lock time can run out while a derivation is suspended in the background.
@@ -65,7 +65,7 @@ export function createLock({ services, settings, replicas, vault }) {
   }
 
   async function unlockWithPin(pin) {
-    await unlock(() => pinKey.readVaultKey(pin));
+    await unlockWithKey(() => pinKey.readVaultKey(pin));
     await pinKey.repair();
     // An interrupted change of the setting can leave the fingerprint's copy of the key behind.
     if (!settings.getState().biometricEnabled) await biometricKey.clear();
@@ -100,7 +100,7 @@ export function createLock({ services, settings, replicas, vault }) {
     assertValidPin(pin);
     // A store that read as empty at start may have come back, and its key must then survive.
     if ((await inspectStoredVault(replicas)).exists) return refreshStatus();
-    return unlock(async () => {
+    return unlockWithKey(async () => {
       const key = pinKey.generateVaultKey();
       await clearKeys();
       await settings.reset();
@@ -118,7 +118,7 @@ export function createLock({ services, settings, replicas, vault }) {
 
   function recoverWithBiometrics(promptText, newPin) {
     assertValidPin(newPin);
-    return unlock(async () => {
+    return unlockWithKey(async () => {
       const { acceptsKeyId } = await inspectStoredVault(replicas);
       const key = await biometricKey.readVaultKey(promptText, acceptsKeyId);
       await pinKey.setPin(key, newPin);
@@ -166,7 +166,7 @@ export function createLock({ services, settings, replicas, vault }) {
     createVault: defineOperation(['setup'], createVault),
     unlockWithPin: defineOperation(['locked'], unlockWithPin),
     unlockWithBiometrics: defineOperation(['locked'], (promptText) =>
-      unlock(() => readBiometricKey(promptText)),
+      unlockWithKey(() => readBiometricKey(promptText)),
     ),
     verifyPin: defineOperation(['unlocked'], async (pin) => {
       await pinKey.readVaultKey(pin);

@@ -87,14 +87,14 @@ export function createAccountPages(pageStore) {
     for (const id of removeAccountIds) changes.set(id, null);
     const newAccounts = putAccounts.filter((account) => !pageByAccountId.has(account.id));
     const replacedPages = findPagesToRewrite([...changes.keys()], newAccounts.length > 0);
-    const survivors = replacedPages
+    const remainingAccounts = replacedPages
       .flatMap((page) => page.accounts)
       .map((account) => (changes.has(account.id) ? changes.get(account.id) : account))
       .filter(Boolean);
-    return { replacedPages, accounts: [...survivors, ...newAccounts] };
+    return { replacedPages, accounts: [...remainingAccounts, ...newAccounts] };
   }
 
-  /** Works out the writes for `change`. Nothing here changes until the result's `apply` is called. */
+  /** Works out the writes for `change`. Nothing here changes until the result's `applyChange` is called. */
   async function prepareChange(change) {
     const { replacedPages, accounts } = applyToPages(change);
     const replacedSet = new Set(replacedPages);
@@ -108,7 +108,7 @@ export function createAccountPages(pageStore) {
     const nextPages = [...newPages.map(({ page }) => page), ...keptPages];
     assertWithinByteLimits(nextPages);
 
-    function apply() {
+    function applyChange() {
       pages = nextPages;
       if (change.replaceAll) pageByAccountId.clear();
       for (const id of change.removeAccountIds) pageByAccountId.delete(id);
@@ -121,7 +121,7 @@ export function createAccountPages(pageStore) {
       references: nextPages.map(({ key, count }) => ({ key, count })),
       newPages,
       replacedKeys: replacedPages.map((page) => page.key),
-      apply,
+      applyChange,
     };
   }
 

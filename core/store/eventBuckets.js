@@ -81,7 +81,7 @@ export function createEventBuckets(pageStore, initialReferences) {
     return changedBuckets;
   }
 
-  /** Works out the writes for `change`. Nothing here changes until the result's `apply` is called. */
+  /** Works out the writes for `change`. Nothing here changes until the result's `applyChange` is called. */
   async function prepareChange(change) {
     const changedBuckets = change.replaceAll
       ? new Map(Object.keys(references).map((index) => [index, []]))
@@ -99,11 +99,11 @@ export function createEventBuckets(pageStore, initialReferences) {
       nextReferences[index] = { key, count: events.length, oldestAt: events[events.length - 1].at };
     }
 
-    function apply() {
+    function applyChange() {
       references = nextReferences;
     }
 
-    return { references: nextReferences, newPages, replacedKeys, apply };
+    return { references: nextReferences, newPages, replacedKeys, applyChange };
   }
 
   return { readAccountEvents, readAllEvents, prepareChange };

@@ -42,8 +42,12 @@ export function createPageStore({ replicas, random, vaultKey }) {
 
   /** Returns `{ content, byteCount, hasReadError }`; `content` is null when no copy is authentic. */
   async function decodePage(key, pendingCopies) {
-    const decode = (text) => cipher.decrypt(text, key);
-    const { value: bytes, hasReadError } = await replicas.readAndRepair(key, decode, pendingCopies);
+    const decodeCopy = (text) => cipher.decrypt(text, key);
+    const { value: bytes, hasReadError } = await replicas.readAndRepair(
+      key,
+      decodeCopy,
+      pendingCopies,
+    );
     const content = bytes && JSON.parse(new TextDecoder().decode(bytes));
     return { content, byteCount: bytes?.length ?? 0, hasReadError };
   }

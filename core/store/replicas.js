@@ -21,13 +21,13 @@ export function createReplicas(stores) {
   }
 
   /**
-   * Returns `{ value, hasReadError }`. `value` comes from the first copy that `decode` accepts, and
+   * Returns `{ value, hasReadError }`. `value` comes from the first copy that `decodeCopy` accepts, and
    * is null if there is none. That copy replaces any other that differs from it.
    */
-  async function readAndRepair(key, decode, pendingCopies = readCopies(key)) {
+  async function readAndRepair(key, decodeCopy, pendingCopies = readCopies(key)) {
     const copies = await pendingCopies;
     for (const text of copies) {
-      const value = text ? decode(text) : null;
+      const value = text ? decodeCopy(text) : null;
       if (value === null) continue;
       const outdatedStores = stores.filter((_, index) => copies[index] !== text);
       await Promise.all(outdatedStores.map((store) => didSucceed(store.set(key, text))));

@@ -71,8 +71,8 @@ export async function findCurrentRoot(replicas, keyLists, encryption) {
   for (const rootKey of sortNewestFirst(keyLists.flat().filter(isRootKey))) {
     if (keyLists.some((keys) => hasLostNewerRoot(keys, rootKey))) break;
 
-    const decode = (text) => decodeRoot(text, rootKey, encryption);
-    const { value: root, hasReadError } = await replicas.readAndRepair(rootKey, decode);
+    const decodeCopy = (text) => decodeRoot(text, rootKey, encryption);
+    const { value: root, hasReadError } = await replicas.readAndRepair(rootKey, decodeCopy);
     if (root) return { root, rootKey };
 
     const envelopes = await readEnvelopes(replicas, rootKey);

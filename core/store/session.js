@@ -47,8 +47,8 @@ export async function openSession(pageStore) {
       onProgress,
     });
 
-    accountPlan.apply();
-    eventPlan.apply();
+    accountPlan.applyChange();
+    eventPlan.applyChange();
     metadata = nextMetadata;
     rootDamageReason = undefined;
   }

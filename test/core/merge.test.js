@@ -11,23 +11,23 @@ async function previewImport(savedFieldSets, incomingFieldSets) {
   const source = { readAccounts: async () => ({ accounts: incomingFieldSets, skipped: [] }) };
   const preview = await core.importer.previewImport(await core.importer.readSource(source));
 
-  async function commit(options) {
+  async function commitPreview(options) {
     await core.importer.commitImport(preview, options);
     return core.accounts.getState().accounts;
   }
-  return { core, preview, commit };
+  return { core, preview, commitPreview };
 }
 
 const getPasswords = (accounts) => accounts.map((account) => account.password).sort();
 
 describe('duplicates', () => {
   test('an identical one is skipped, whatever the spelling of its host', async () => {
-    const { commit } = await previewImport(
+    const { commitPreview } = await previewImport(
       [ACCOUNT_FIELDS],
       [{ ...ACCOUNT_FIELDS, host: 'WWW.example.test' }],
     );
 
-    expect(await commit()).toHaveLength(1);
+    expect(await commitPreview()).toHaveLength(1);
   });
 
   test.each([
@@ -35,37 +35,40 @@ describe('duplicates', () => {
     ['keepBoth', ['correct horse 42', 'other']],
     ['skip', ['correct horse 42']],
   ])('a different password with choice %s leaves %j', async (choice, expected) => {
-    const { preview, commit } = await previewImport(
+    const { preview, commitPreview } = await previewImport(
       [ACCOUNT_FIELDS],
       [{ ...ACCOUNT_FIELDS, password: 'other' }],
     );
 
-    expect(getPasswords(await commit({ choices: { [preview.conflicts[0].id]: choice } }))).toEqual(
-      expected,
-    );
+    expect(
+      getPasswords(await commitPreview({ choices: { [preview.conflicts[0].id]: choice } })),
+    ).toEqual(expected);
   });
 
   test('one that only adds a key is combined', async () => {
-    const { commit } = await previewImport(
+    const { commitPreview } = await previewImport(
       [ACCOUNT_FIELDS],
       [{ ...ACCOUNT_FIELDS, password: '', otp: TOTP }],
     );
 
-    expect(await commit()).toMatchObject([{ ...ACCOUNT_FIELDS, otp: TOTP }]);
+    expect(await commitPreview()).toMatchObject([{ ...ACCOUNT_FIELDS, otp: TOTP }]);
   });
 
   test('one that only adds a host is combined', async () => {
     const otherHosts = ['login.example.test'];
-    const { commit } = await previewImport([ACCOUNT_FIELDS], [{ ...ACCOUNT_FIELDS, otherHosts }]);
+    const { commitPreview } = await previewImport(
+      [ACCOUNT_FIELDS],
+      [{ ...ACCOUNT_FIELDS, otherHosts }],
+    );
 
-    expect(await commit()).toMatchObject([{ otherHosts }]);
+    expect(await commitPreview()).toMatchObject([{ otherHosts }]);
   });
 
   test('two that add different keys both keep theirs', async () => {
     const incoming = [TOTP, OTHER_TOTP].map((otp) => ({ ...ACCOUNT_FIELDS, otp }));
-    const { commit } = await previewImport([ACCOUNT_FIELDS], incoming);
+    const { commitPreview } = await previewImport([ACCOUNT_FIELDS], incoming);
 
-    expect((await commit()).map(({ otp }) => otp.secret).sort()).toEqual([
+    expect((await commitPreview()).map(({ otp }) => otp.secret).sort()).toEqual([
       TOTP.secret,
       OTHER_TOTP.secret,
     ]);
@@ -82,12 +85,12 @@ describe('duplicates', () => {
   });
 
   test('entries within one file are duplicates only when identical', async () => {
-    const { commit } = await previewImport(
+    const { commitPreview } = await previewImport(
       [],
       [ACCOUNT_FIELDS, ACCOUNT_FIELDS, { ...ACCOUNT_FIELDS, password: 'other' }],
     );
 
-    expect(getPasswords(await commit())).toEqual(['correct horse 42', 'other']);
+    expect(getPasswords(await commitPreview())).toEqual(['correct horse 42', 'other']);
   });
 
   test('entries without a host are duplicates only when identical', async () => {
@@ -98,10 +101,10 @@ describe('duplicates', () => {
   });
 
   test('an account saved after the preview is still recognised', async () => {
-    const { core, commit } = await previewImport([], [ACCOUNT_FIELDS]);
+    const { core, commitPreview } = await previewImport([], [ACCOUNT_FIELDS]);
     await core.accounts.createAccount(ACCOUNT_FIELDS);
 
-    expect(await commit()).toHaveLength(1);
+    expect(await commitPreview()).toHaveLength(1);
   });
 });
 
@@ -111,15 +114,15 @@ describe('pairs', () => {
     ['code first', [CODE_ONLY], [ACCOUNT_FIELDS]],
     ['one file', [], [CODE_ONLY, ACCOUNT_FIELDS]],
   ])('%s ends in one account', async (_, saved, incoming) => {
-    const { commit } = await previewImport(saved, incoming);
+    const { commitPreview } = await previewImport(saved, incoming);
 
-    expect(await commit()).toMatchObject([{ ...ACCOUNT_FIELDS, otp: TOTP }]);
+    expect(await commitPreview()).toMatchObject([{ ...ACCOUNT_FIELDS, otp: TOTP }]);
   });
 
   test('a declined pair stays two accounts', async () => {
-    const { preview, commit } = await previewImport([ACCOUNT_FIELDS], [CODE_ONLY]);
+    const { preview, commitPreview } = await previewImport([ACCOUNT_FIELDS], [CODE_ONLY]);
 
-    expect(await commit({ choices: { [preview.pairs[0].id]: false } })).toHaveLength(2);
+    expect(await commitPreview({ choices: { [preview.pairs[0].id]: false } })).toHaveLength(2);
   });
 
   test.each([
@@ -151,12 +154,12 @@ describe('pairs', () => {
   });
 
   test('a differing login of the code is kept in the notes', async () => {
-    const { commit } = await previewImport(
+    const { commitPreview } = await previewImport(
       [ACCOUNT_FIELDS],
       [{ ...CODE_ONLY, login: 'jane@mail.test' }],
     );
 
-    expect(await commit()).toMatchObject([{ login: 'jane', notes: 'jane@mail.test' }]);
+    expect(await commitPreview()).toMatchObject([{ login: 'jane', notes: 'jane@mail.test' }]);
   });
 
   test('an ambiguous match is not proposed', async () => {
@@ -169,9 +172,9 @@ describe('pairs', () => {
   });
 
   test('a code that was joined earlier is a duplicate', async () => {
-    const { commit } = await previewImport([{ ...ACCOUNT_FIELDS, otp: TOTP }], [CODE_ONLY]);
+    const { commitPreview } = await previewImport([{ ...ACCOUNT_FIELDS, otp: TOTP }], [CODE_ONLY]);
 
-    expect(await commit()).toHaveLength(1);
+    expect(await commitPreview()).toHaveLength(1);
   });
 });
 
@@ -183,16 +186,19 @@ test.each([
   '%s with HOTP counters %i saved and %i imported keeps the higher',
   async (mode, saved, imported) => {
     const createFields = (counter) => ({ ...ACCOUNT_FIELDS, otp: { ...HOTP, counter } });
-    const { commit } = await previewImport([createFields(saved)], [createFields(imported)]);
+    const { commitPreview } = await previewImport([createFields(saved)], [createFields(imported)]);
 
-    expect(await commit({ mode })).toMatchObject([{ otp: { counter: 9 } }]);
+    expect(await commitPreview({ mode })).toMatchObject([{ otp: { counter: 9 } }]);
   },
 );
 
 test('replace all removes the saved accounts and their events', async () => {
-  const { core, preview, commit } = await previewImport([ACCOUNT_FIELDS], [{ title: 'Only' }]);
+  const { core, preview, commitPreview } = await previewImport(
+    [ACCOUNT_FIELDS],
+    [{ title: 'Only' }],
+  );
   await core.signIn.send({ code: createSignInCode(), accountId: preview.savedAccounts[0].id });
 
-  expect(await commit({ mode: 'replace' })).toMatchObject([{ title: 'Only' }]);
+  expect(await commitPreview({ mode: 'replace' })).toMatchObject([{ title: 'Only' }]);
   expect(await core.events.getAllEvents()).toEqual([]);
 });

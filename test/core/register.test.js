@@ -17,7 +17,7 @@ function createCode(sid, scheme = 'https') {
   );
 }
 
-async function register(response, fields = FIELDS) {
+async function sendRegistration(response, fields = FIELDS) {
   const { core, device } = await createUnlockedCore();
   const site = device.services.siteClient;
   site.enqueueResponse(response);
@@ -26,7 +26,7 @@ async function register(response, fields = FIELDS) {
 }
 
 test('the request is a sign-in request with otpSecret', async () => {
-  const { site } = await register({});
+  const { site } = await sendRegistration({});
 
   expect(site.requests[0].body).toEqual({
     sid: 'r1',
@@ -38,7 +38,7 @@ test('the request is a sign-in request with otpSecret', async () => {
 });
 
 test('without an OTP key neither otp nor otpSecret is sent', async () => {
-  const { site } = await register({}, { ...FIELDS, otpSecret: '' });
+  const { site } = await sendRegistration({}, { ...FIELDS, otpSecret: '' });
 
   expect(site.requests[0].body).toEqual({ sid: 'r1', login: 'jane', password: 'first-password' });
 });
@@ -49,7 +49,7 @@ test.each([
   [{ status: 500 }, 'pending'],
   [{ errorCode: 'unreachable' }, 'pending'],
 ])('response %j leaves the account %s, with its secrets', async (response, status) => {
-  const { getAccount } = await register(response);
+  const { getAccount } = await sendRegistration(response);
 
   expect(getAccount()).toMatchObject({ status, password: 'first-password', otp: TOTP });
 });
@@ -67,7 +67,7 @@ test('killing the app during the request loses no secret', async () => {
 });
 
 test('Resend repeats the request and activates the account', async () => {
-  const { core, site, accountId, getAccount } = await register({ status: 500 });
+  const { core, site, accountId, getAccount } = await sendRegistration({ status: 500 });
   await core.register.resend({ accountId });
 
   expect(site.requests[1]).toEqual(site.requests[0]);
@@ -75,7 +75,7 @@ test('Resend repeats the request and activates the account', async () => {
 });
 
 test('a fresh code reuses the secrets that were already sent', async () => {
-  const { core, site } = await register({ status: 410 });
+  const { core, site } = await sendRegistration({ status: 410 });
   const fields = { ...FIELDS, password: 'second-password', otpSecret: 'A'.repeat(32) };
   await core.register.send({ code: createCode('r2'), fields });
 
@@ -84,14 +84,14 @@ test('a fresh code reuses the secrets that were already sent', async () => {
 });
 
 test('a registration never overwrites an active account', async () => {
-  const { core, getAccount } = await register({});
+  const { core, getAccount } = await sendRegistration({});
   await core.register.send({ code: createCode('r2'), fields: { ...FIELDS, password: 'second' } });
 
   expect(getAccount().password).toBe('first-password');
 });
 
 test('a successful sign-in activates a pending account', async () => {
-  const { core, accountId, getAccount } = await register({ errorCode: 'timeout' });
+  const { core, accountId, getAccount } = await sendRegistration({ errorCode: 'timeout' });
   await core.signIn.send({ code: createSignInCode(), accountId });
 
   expect(getAccount().status).toBe('active');

@@ -51,7 +51,7 @@ describe.each(OPERATIONS)('$name', ({ prepare, run }) => {
   });
   beforeEach(() => expect.hasAssertions());
 
-  const sweep = (kind, verify) =>
+  const sweepFaultPoints = (kind, verify) =>
     sweepFaults({ source, kind, launch: restartAndUnlock, run, verify });
 
   async function expectWholeState({ device, outcome }) {
@@ -63,10 +63,12 @@ describe.each(OPERATIONS)('$name', ({ prepare, run }) => {
     expect(after.state).not.toEqual(before.state);
   });
 
-  test.each(FAULT_KINDS)('%s leaves a whole state', (kind) => sweep(kind, expectWholeState));
+  test.each(FAULT_KINDS)('%s leaves a whole state', (kind) =>
+    sweepFaultPoints(kind, expectWholeState),
+  );
 
   test.each(FAULT_KINDS)('%s leaves nothing behind after the next unlock', (kind) =>
-    sweep(kind, async ({ device }) => {
+    sweepFaultPoints(kind, async ({ device }) => {
       device.faults.setDiskFull(false);
       const { biometricEnabled } = await readState(device);
       const { storage, keystore } = device.services;
@@ -79,7 +81,7 @@ describe.each(OPERATIONS)('$name', ({ prepare, run }) => {
   );
 
   test.each(['failOnce', 'diskFull'])('changes made after %s survive a restart', (kind) =>
-    sweep(kind, async ({ core, device, outcome }) => {
+    sweepFaultPoints(kind, async ({ core, device, outcome }) => {
       device.faults.setDiskFull(false);
       await core.accounts.createAccount(buildFields('zoe', { title: 'Zoo' }));
       await core.accounts.deleteAccount(getAccounts(core)[0].id);
@@ -97,7 +99,7 @@ describe.each(OPERATIONS)('$name', ({ prepare, run }) => {
   test.each(['stopDuring', 'diskFull'])(
     'a stop, then %s in the repair, leaves a whole state',
     (kind) =>
-      sweep('stopDuring', async ({ device: stoppedDevice, outcome }) => {
+      sweepFaultPoints('stopDuring', async ({ device: stoppedDevice, outcome }) => {
         const verify = ({ device }) => expectWholeState({ device, outcome });
         await sweepFaults({
           source: stoppedDevice,
@@ -110,7 +112,7 @@ describe.each(OPERATIONS)('$name', ({ prepare, run }) => {
   );
 
   test.each(STORE_NAMES)('a stop, then the loss of %s, leaves a whole state', (storeName) =>
-    sweep('stopDuring', ({ device, outcome }) => {
+    sweepFaultPoints('stopDuring', ({ device, outcome }) => {
       device.services[storeName].entries.clear();
       return expectWholeState({ device, outcome });
     }),

@@ -6,7 +6,7 @@ export function createFaultInjector() {
   let isDiskFull = false;
 
   /**
-   * Returns the fate of the next write: 'ok', 'torn' (it fails part-way) or 'lost' (it fails and
+   * Returns the result of the next write: 'ok', 'torn' (it fails part-way) or 'lost' (it fails and
    * changes nothing). `operation` is 'set' or 'remove'; a full disk still allows a remove.
    */
   function beginWrite(operation) {

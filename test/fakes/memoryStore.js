@@ -10,9 +10,9 @@ export function createMemoryFileStorage(faults) {
     getKeys: async () => [...entries.keys()],
 
     async set(key, text) {
-      const fate = faults.beginWrite('set');
-      if (fate === 'torn' && text) entries.set(key, text.slice(0, text.length / 2));
-      if (fate !== 'ok') throw new Error('File write failed');
+      const writeResult = faults.beginWrite('set');
+      if (writeResult === 'torn' && text) entries.set(key, text.slice(0, text.length / 2));
+      if (writeResult !== 'ok') throw new Error('File write failed');
       entries.set(key, text);
     },
 

@@ -13,12 +13,12 @@ export function defineTourTests(title, inspectScreen) {
         test.setTimeout(TOUR_TIMEOUT_MS);
 
         // `expected` is a locator, or a text that shows that the screen is ready.
-        async function capture(name, expected) {
+        async function captureScreen(name, expected) {
           await expect(expected.waitFor ? expected : app.getText(expected).first()).toBeVisible();
           await page.mouse.move(0, 0);
           await inspectScreen(page, `${tourName}-${name}`);
         }
-        await run({ app, page, capture });
+        await run({ app, page, captureScreen });
       });
     });
   }

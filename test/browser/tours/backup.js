@@ -12,55 +12,55 @@ Server key,https://server.test,root,${'x'.repeat(5000)},`;
 
 export const exportTour = {
   vault: SAMPLE_VAULT,
-  async run({ app, capture }) {
+  async run({ app, captureScreen }) {
     await app.openSetting('Backup and import');
-    await capture('backup', 'Keep a copy elsewhere');
+    await captureScreen('backup', 'Keep a copy elsewhere');
     await app.getButton(/^Export a backup/).click();
     await app.enterPin(TEST_PIN, 'Continue');
     await app.getField('Passphrase').fill(PASSPHRASE);
     await app.getButton('Export').click();
-    await capture('passphrase', 'The two passphrases are different.');
+    await captureScreen('passphrase', 'The two passphrases are different.');
     await app.getField('Repeat passphrase').fill(PASSPHRASE);
     await app.getButton('Export').click();
     await app.saveSharedFile();
-    await capture('keep-file', 'Did you keep the file?');
+    await captureScreen('keep-file', 'Did you keep the file?');
   },
 };
 
 export const importTour = {
   vault: SAMPLE_VAULT,
-  async run({ app, page, capture }) {
+  async run({ app, page, captureScreen }) {
     await app.openImport();
-    await capture('start', 'Bring your accounts');
+    await captureScreen('start', 'Bring your accounts');
     await app.getButton(/^How to export/).click();
-    await capture('guide', 'Authenticators');
+    await captureScreen('guide', 'Authenticators');
     await app.getButton('Back').click();
     await app.chooseFile('letter.txt', 'Dear Jane');
-    await capture('unknown-file', page.getByRole('alert'));
+    await captureScreen('unknown-file', page.getByRole('alert'));
     await app.chooseFile('passwords.csv', CSV);
-    await capture('preview', '1 new, 2 duplicates');
+    await captureScreen('preview', '1 new, 2 duplicates');
     await app.getRadio('Replace all').click();
     await app.getButton('Replace all accounts').click();
-    await capture('replace-dialog', 'Replace everything?');
+    await captureScreen('replace-dialog', 'Replace everything?');
     await app.getButton('Cancel').click();
     await app.getRadio('Merge').click();
     await app.getSwitch('Zephyr').scrollIntoViewIfNeeded();
-    await capture('preview-pairs', 'Passwords and codes to join');
+    await captureScreen('preview-pairs', 'Passwords and codes to join');
     await app.getButton('Import accounts').click();
-    await capture('done', 'Import complete');
+    await captureScreen('done', 'Import complete');
     await app.getButton('Go to Accounts').click();
 
     await app.scanCode(createTransferUri([{ name: 'jane' }], { batchSize: 4, batchId: 7 }));
-    await capture('series', '1 of 4');
+    await captureScreen('series', '1 of 4');
     await app.getButton('Close scanner').click();
 
     await app.openImport();
     await app.openEncryptedFile(writeBackup([]), 'a wrong passphrase');
-    await capture('passphrase', 'Wrong passphrase or damaged file');
+    await captureScreen('passphrase', 'Wrong passphrase or damaged file');
     // A wake lock request that never settles holds the app on its progress screen.
     await page.evaluate(() => void (navigator.wakeLock.request = () => new Promise(() => {})));
     await app.getField('Passphrase').fill(PASSPHRASE);
     await app.getButton('Open file').click();
-    await capture('progress', 'Reading your accounts');
+    await captureScreen('progress', 'Reading your accounts');
   },
 };

@@ -1,4 +1,4 @@
-// Walks through every screen and state. A tour is `{ vault, run({ app, page, capture }) }`.
+// Walks through every screen and state. A tour is `{ vault, run({ app, page, captureScreen }) }`.
 import { accountsTour, editTour } from './accounts.js';
 import { exportTour, importTour } from './backup.js';
 import { lockTour, recoveryTour } from './lock.js';

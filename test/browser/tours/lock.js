@@ -5,34 +5,34 @@ import { SAMPLE_VAULT } from './sampleVault.js';
 
 export const lockTour = {
   vault: null,
-  async run({ app, capture }) {
+  async run({ app, captureScreen }) {
     await app.setSwitches({ fingerprint: 'enrolled' });
-    await capture('welcome', 'Scanlatch');
+    await captureScreen('welcome', 'Scanlatch');
     await app.getButton('Get started').click();
-    await capture('choose-pin', 'Choose a PIN');
+    await captureScreen('choose-pin', 'Choose a PIN');
     await app.enterPin(TEST_PIN, 'Continue');
-    await capture('repeat-pin', 'Repeat your PIN');
+    await captureScreen('repeat-pin', 'Repeat your PIN');
     await app.enterPin(TEST_PIN, 'Continue');
-    await capture('fingerprint-offer', 'Unlock with your fingerprint?');
+    await captureScreen('fingerprint-offer', 'Unlock with your fingerprint?');
     await app.getButton('Use fingerprint').click();
     await app.answerSystemDialog('Touch the sensor');
-    await capture('empty-vault', 'No accounts yet');
+    await captureScreen('empty-vault', 'No accounts yet');
 
     await app.runInBackground(15 * DAY_MS);
     await app.answerSystemDialog('Touch the sensor');
-    await capture('pin-reminder', 'Still know your PIN?');
+    await captureScreen('pin-reminder', 'Still know your PIN?');
     await app.getButton('Practise').click();
-    await capture('pin-practice', 'Practise your PIN');
+    await captureScreen('pin-practice', 'Practise your PIN');
     await app.getButton('Back').click();
 
     await app.getButton('Lock now').click();
-    await capture('locked', 'Enter your PIN');
+    await captureScreen('locked', 'Enter your PIN');
     for (let count = 0; count < 5; count++) await app.enterPin('0000');
-    await capture('locked-out', /^Too many wrong PINs/);
+    await captureScreen('locked-out', /^Too many wrong PINs/);
     await app.getButton('Forgot PIN?').click();
-    await capture('forgot-pin', 'Erase and start over');
+    await captureScreen('forgot-pin', 'Erase and start over');
     await app.getButton('Erase and start over').click();
-    await capture('erase', 'Erase everything');
+    await captureScreen('erase', 'Erase everything');
   },
 };
 
@@ -57,26 +57,26 @@ function breakRandomSource() {
 
 export const recoveryTour = {
   vault: SAMPLE_VAULT,
-  async run({ app, page, capture }) {
+  async run({ app, page, captureScreen }) {
     await app.getAccountRows().first().waitFor();
     await page.evaluate(deleteAccountPages);
     await app.restartApp();
     await app.unlockVault();
-    await capture('damaged', 'Part of your vault can’t be read');
+    await captureScreen('damaged', 'Part of your vault can’t be read');
 
     await page.evaluate(breakRandomSource);
     await app.openTab('Generator');
     await app.getButton('Restart').waitFor();
     await page.evaluate(() => delete crypto.getRandomValues);
-    await capture('crash', 'Restart');
+    await captureScreen('crash', 'Restart');
 
     await app.setSwitches({ keystore: 'failsReads' });
     await app.restartApp();
-    await capture('key-missing', 'This vault’s key is missing');
+    await captureScreen('key-missing', 'This vault’s key is missing');
     await page.addInitScript(
       () => (Cache.prototype.match = () => Promise.reject(new Error('I/O'))),
     );
     await app.restartApp();
-    await capture('unavailable', 'Your vault can’t be read right now');
+    await captureScreen('unavailable', 'Your vault can’t be read right now');
   },
 };

@@ -15,17 +15,17 @@ const SCREENS = {
 
 export const settingsTour = {
   vault: SAMPLE_VAULT,
-  async run({ app, capture }) {
+  async run({ app, captureScreen }) {
     await app.openTab('Settings');
-    await capture('list', 'Security');
+    await captureScreen('list', 'Security');
     for (const [name, [label, expectedText]] of Object.entries(SCREENS)) {
       await app.openSetting(label);
-      await capture(name, expectedText);
+      await captureScreen(name, expectedText);
       await app.getButton('Back').click();
     }
     await app.openSetting('About');
-    await capture('about', 'Privacy');
+    await captureScreen('about', 'Privacy');
     await app.getButton('Open-source licences').click();
-    await capture('licences', '@babel/runtime');
+    await captureScreen('licences', '@babel/runtime');
   },
 };

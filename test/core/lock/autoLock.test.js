@@ -33,8 +33,8 @@ test('the inactive state never locks', async () => {
 test.each([
   ['the device sleeps, which stops the monotonic clock', 3_600_000, 0, 'locked'],
   ['the wall clock is held still', 0, 61_000, 'locked'],
-  ['the wall clock is set back to before the departure', -1000, 0, 'locked'],
-  ['the wall clock is set back to just after the departure', 5000, 40_000, 'locked'],
+  ['the wall clock is set back to before the app was left', -1000, 0, 'locked'],
+  ['the wall clock is set back to just after the app was left', 5000, 40_000, 'locked'],
   ['the clocks drift apart by a second', 30_000, 31_000, 'unlocked'],
 ])(
   'when %s (wall %i ms, monotonic %i ms), the vault is %s',

@@ -2,7 +2,7 @@
 import { classifyResponse } from '../../../core/signin/outcome.js';
 
 const NOW = 1_800_000_000_000;
-const classify = (status, reply, serverTime) =>
+const classifyReply = (status, reply, serverTime) =>
   classifyResponse({ status, reply, serverTime }, NOW);
 
 test.each([
@@ -16,19 +16,19 @@ test.each([
   [404, null, 'rejected', 'siteRefused'],
   [503, null, 'network_error', 'serverError'],
 ])('status %i with reply %j is %s (%s)', (status, reply, result, reason) => {
-  expect(classify(status, reply)).toMatchObject({ result, reason, httpStatus: status });
+  expect(classifyReply(status, reply)).toMatchObject({ result, reason, httpStatus: status });
 });
 
 test('truncates a message at 300 characters without splitting one', () => {
-  expect(classify(401, { message: '😀'.repeat(301) }).message).toBe('😀'.repeat(300));
+  expect(classifyReply(401, { message: '😀'.repeat(301) }).message).toBe('😀'.repeat(300));
 });
 
 test('replaces control and direction characters in a message', () => {
-  expect(classify(401, { message: 'Bad\n\n\u202elogin' }).message).toBe('Bad login');
+  expect(classifyReply(401, { message: 'Bad\n\n\u202elogin' }).message).toBe('Bad login');
 });
 
 test('ignores a message that is not a string', () => {
-  expect(classify(401, { message: { text: 'x' } }).message).toBeNull();
+  expect(classifyReply(401, { message: { text: 'x' } }).message).toBeNull();
 });
 
 test.each([
@@ -36,7 +36,7 @@ test.each([
   [4821, '4821'],
   ['Call 555 0100 now', null],
 ])('confirm value %j gives confirmCode %j', (confirm, expected) => {
-  expect(classify(200, { ok: true, confirm }).confirmCode).toBe(expected);
+  expect(classifyReply(200, { ok: true, confirm }).confirmCode).toBe(expected);
 });
 
 test.each([
@@ -44,5 +44,5 @@ test.each([
   [31_000, 31],
   [-120_000, 120],
 ])('a server clock %i ms ahead gives clockSkewSeconds %j', (offsetMs, expected) => {
-  expect(classify(401, null, NOW + offsetMs).clockSkewSeconds).toBe(expected);
+  expect(classifyReply(401, null, NOW + offsetMs).clockSkewSeconds).toBe(expected);
 });
