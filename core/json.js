@@ -1,4 +1,4 @@
-// JSON parsing for text that may be absent or damaged.
+// JSON parsing for text that may be absent or damaged, and for decrypted bytes.
 export function parseJsonOrNull(text) {
   try {
     return JSON.parse(text);
@@ -6,3 +6,5 @@ export function parseJsonOrNull(text) {
     return null;
   }
 }
+
+export const parseJsonBytes = (bytes) => JSON.parse(new TextDecoder().decode(bytes));

@@ -2,12 +2,13 @@
 import { v4 as createUuid } from 'uuid';
 
 import { parseAccount } from './accounts/schema.js';
+import { getIsoTimestamp } from './time.js';
 
 const UUID_BYTES = 16;
 
 export function createRecordFactory({ random, clock }) {
   const createId = () => createUuid({ random: random.getBytes(UUID_BYTES) });
-  const getTimestamp = () => new Date(clock.getWallTime()).toISOString();
+  const getTimestamp = () => getIsoTimestamp(clock);
 
   /** `fields` may bring their own dates, as those of a backup do. The id is always new. */
   function buildAccount(fields) {

@@ -1,6 +1,7 @@
 // The one shared tick. It runs on each whole second while the vault is on screen and has listeners.
 import { SECOND_MS } from '../constants/timings.js';
 import { createObservable } from './observable.js';
+import { getUnixSeconds } from './time.js';
 
 export function createTicker({ lock, clock }) {
   const ticks = createObservable({ tickCount: 0 });
@@ -34,7 +35,6 @@ export function createTicker({ lock, clock }) {
   }
 
   lock.subscribe(updateTimer);
-  const getUnixSeconds = () => Math.floor(clock.getWallTime() / SECOND_MS);
 
-  return { getState: ticks.getState, subscribe, getUnixSeconds };
+  return { getState: ticks.getState, subscribe, getUnixSeconds: () => getUnixSeconds(clock) };
 }

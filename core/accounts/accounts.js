@@ -1,7 +1,7 @@
 // Reading, adding, changing and deleting accounts.
-import { SECOND_MS } from '../../constants/timings.js';
 import { AppError } from '../errors.js';
 import { generateOtpCode } from '../otp/generate.js';
+import { getUnixSeconds } from '../time.js';
 import { combineFields } from './combine.js';
 import { getDuplicateKey } from './duplicates.js';
 import { reviseAccount } from './revise.js';
@@ -71,7 +71,7 @@ export function createAccounts({ vault, accountIndex, records, clock }) {
         return { putAccounts: [{ ...account, otp: { ...otp, counter: otp.counter + 1 } }] };
       });
     }
-    return generateOtpCode(otp, Math.floor(clock.getWallTime() / SECOND_MS));
+    return generateOtpCode(otp, getUnixSeconds(clock));
   }
 
   return {

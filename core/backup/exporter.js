@@ -2,6 +2,7 @@
 import { format } from 'date-fns/format';
 
 import { AppError } from '../errors.js';
+import { getIsoTimestamp } from '../time.js';
 import { encryptBackup } from './format.js';
 
 export function createExporter({ services: { files, random, clock }, vault, accounts, lock }) {
@@ -30,7 +31,7 @@ export function createExporter({ services: { files, random, clock }, vault, acco
   }
 
   async function confirmBackupKept({ contentRevision }) {
-    const lastExportAt = new Date(clock.getWallTime()).toISOString();
+    const lastExportAt = getIsoTimestamp(clock);
     await vault.update(() => ({ metadata: { exportedRevision: contentRevision, lastExportAt } }));
   }
 

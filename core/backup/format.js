@@ -8,6 +8,7 @@ import { decodeBase64, encodeBase64 } from '../crypto/base64.js';
 import { IV_BYTES, SALT_BYTES } from '../crypto/cipher.js';
 import { derivePassphraseKey } from '../crypto/passphraseKey.js';
 import { AppError } from '../errors.js';
+import { parseJsonBytes } from '../json.js';
 
 const VERSION = 1;
 const KDF_NAME = 'PBKDF2-SHA256';
@@ -58,7 +59,7 @@ export async function decryptBackup({ iterations, salt, iv, ciphertext }, passph
   const ciphertextBytes = decodeField(ciphertext);
   const key = await deriveKey(passphrase, salt, iterations, task);
   try {
-    return JSON.parse(new TextDecoder().decode(gcm(key, iv).decrypt(ciphertextBytes)));
+    return parseJsonBytes(gcm(key, iv).decrypt(ciphertextBytes));
   } catch {
     throw new AppError('wrongPassphrase');
   }

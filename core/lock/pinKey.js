@@ -1,5 +1,6 @@
 // The PIN's route to the vault key: setting a PIN, checking one, and keeping its record whole.
 import { didSucceed } from '../async.js';
+import { getIsoTimestamp } from '../time.js';
 import { createKeySlots } from './keySlots.js';
 import { createPinRecords } from './pinRecord.js';
 
@@ -10,7 +11,7 @@ export function createPinKey({ services, settings, attempts }) {
 
   // The keystore record is the authority, so this copy may lag until the next correct PIN.
   function savePinSettings(pinHash) {
-    const pinPromptedAt = new Date(services.clock.getWallTime()).toISOString();
+    const pinPromptedAt = getIsoTimestamp(services.clock);
     return didSucceed(settings.update({ pinHash, pinSalt: record.salt, pinPromptedAt }));
   }
 

@@ -1,5 +1,6 @@
 // Invites a fingerprint user to practise the PIN when it has not been typed for 14 days.
 import { PIN_PRACTICE_INTERVAL_MS } from '../../constants/timings.js';
+import { getIsoTimestamp } from '../time.js';
 
 export function createPinReminder({ settings, clock }) {
   function isDue() {
@@ -9,7 +10,7 @@ export function createPinReminder({ settings, clock }) {
   }
 
   function postpone() {
-    return settings.update({ pinPromptedAt: new Date(clock.getWallTime()).toISOString() });
+    return settings.update({ pinPromptedAt: getIsoTimestamp(clock) });
   }
 
   return { isDue, postpone };

@@ -2,6 +2,7 @@
 import { mapInTimeSlices } from '../async.js';
 import { createCipher } from '../crypto/cipher.js';
 import { AppError } from '../errors.js';
+import { parseJsonBytes } from '../json.js';
 import { createPageKey, getGeneration, getRootKey, isRootKey } from './entryKeys.js';
 import { encodeRoot, findCurrentRoot } from './root.js';
 
@@ -21,9 +22,7 @@ export function createPageStore({ replicas, random, vaultKey }) {
    * does not name, and the `singleCopyKeys` of pages that one store lacks.
    */
   async function open() {
-    const listings = await replicas.listKeysByStore();
-    const keyLists = listings.filter(Boolean);
-    const storedKeys = [...new Set(keyLists.flat())];
+    const { keyLists, storedKeys, hasReadError } = await replicas.listKeys();
     const { root, rootKey, damageReason } = await findCurrentRoot(replicas, keyLists, encryption);
     currentRootKey = rootKey;
     nextGeneration = 1 + storedKeys.reduce((max, key) => Math.max(max, getGeneration(key)), 0);
@@ -31,7 +30,7 @@ export function createPageStore({ replicas, random, vaultKey }) {
     const pageKeys = getPageKeys(root);
     const liveKeys = new Set([rootKey, ...pageKeys]);
     const keySets = keyLists.map((keys) => new Set(keys));
-    const isUnavailable = listings.includes(null) || storedKeys.length === 0;
+    const isUnavailable = hasReadError || storedKeys.length === 0;
     return {
       root,
       damageReason: isUnavailable ? 'storageUnavailable' : damageReason,
@@ -48,7 +47,7 @@ export function createPageStore({ replicas, random, vaultKey }) {
       decodeCopy,
       pendingCopies,
     );
-    const content = bytes && JSON.parse(new TextDecoder().decode(bytes));
+    const content = bytes && parseJsonBytes(bytes);
     return { content, byteCount: bytes?.length ?? 0, hasReadError };
   }
 

@@ -3,16 +3,15 @@ import { didSucceed } from '../async.js';
 import { isEntryKey } from './entryKeys.js';
 
 export function createReplicas(stores) {
-  /** Returns each store's entry keys, or null for a store that cannot be listed. */
-  function listKeysByStore() {
-    return Promise.all(
-      stores.map((store) =>
-        store.getKeys().then(
-          (keys) => keys.filter(isEntryKey),
-          () => null,
-        ),
-      ),
-    );
+  /**
+   * Returns the entry keys of each store that can be listed (`keyLists`), their union (`storedKeys`),
+   * and whether a store could not be listed (`hasReadError`).
+   */
+  async function listKeys() {
+    const listings = await Promise.all(stores.map((store) => store.getKeys().catch(() => null)));
+    const keyLists = listings.filter(Boolean).map((keys) => keys.filter(isEntryKey));
+    const storedKeys = [...new Set(keyLists.flat())];
+    return { keyLists, storedKeys, hasReadError: listings.includes(null) };
   }
 
   /** Returns each store's text: null where it is absent, undefined where the read failed. */
@@ -47,5 +46,5 @@ export function createReplicas(stores) {
     return results.every(Boolean);
   }
 
-  return { listKeysByStore, readCopies, readAndRepair, write, remove };
+  return { listKeys, readCopies, readAndRepair, write, remove };
 }

@@ -1,7 +1,7 @@
 // The root entry, which names the pages of one generation, and the choice of the current root.
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { parseJsonOrNull } from '../json.js';
+import { parseJsonBytes, parseJsonOrNull } from '../json.js';
 import { computeChecksum } from './checksum.js';
 import { getGeneration, isAccountPageKey, isRootKey, sortNewestFirst } from './entryKeys.js';
 
@@ -31,7 +31,7 @@ function decodeRoot(text, rootKey, { cipher, keyId }) {
   const envelope = parseEnvelope(text);
   if (envelope?.version !== FORMAT_VERSION || envelope.keyId !== keyId) return null;
   const bytes = cipher.decrypt(envelope.ciphertext, rootKey);
-  return bytes && JSON.parse(new TextDecoder().decode(bytes));
+  return bytes && parseJsonBytes(bytes);
 }
 
 /** Returns the unencrypted `{ version, keyId }` of each well-formed copy of a root. */

@@ -8,20 +8,18 @@ import { readEnvelopes } from './root.js';
  * Rejects when absence cannot be told from a read failure.
  */
 export async function inspectStoredVault(replicas) {
-  const listings = await replicas.listKeysByStore();
-  const keys = [...new Set(listings.filter(Boolean).flat())];
-  if (keys.length === 0 && listings.includes(null)) throw new AppError('storageUnavailable');
+  const { storedKeys, hasReadError } = await replicas.listKeys();
+  if (storedKeys.length === 0 && hasReadError) throw new AppError('storageUnavailable');
 
-  const rootKeys = keys.filter(isRootKey);
+  const rootKeys = storedKeys.filter(isRootKey);
   const envelopes = await Promise.all(rootKeys.map((key) => readEnvelopes(replicas, key)));
   const keyIds = envelopes.flat().map(({ keyId }) => keyId);
   const acceptsKeyId = (keyId) => keyIds.length === 0 || keyIds.includes(keyId);
-  return { exists: keys.length > 0, acceptsKeyId };
+  return { exists: storedKeys.length > 0, acceptsKeyId };
 }
 
 export async function eraseStoredVault(replicas) {
-  const listings = await replicas.listKeysByStore();
-  const keys = [...new Set(listings.filter(Boolean).flat())];
-  const results = await Promise.all(keys.map(replicas.remove));
-  if (listings.includes(null) || results.includes(false)) throw new AppError('storageUnavailable');
+  const { storedKeys, hasReadError } = await replicas.listKeys();
+  const results = await Promise.all(storedKeys.map(replicas.remove));
+  if (hasReadError || results.includes(false)) throw new AppError('storageUnavailable');
 }

@@ -13,6 +13,7 @@ import { useDialog } from '../../contexts/DialogContext.js';
 import { useScreenResult } from '../../contexts/ScreenResultContext.js';
 import { useToast } from '../../contexts/ToastContext.js';
 import { isCodeOnly, isPasswordOnly } from '../../core/accounts/twins.js';
+import { isPending } from '../../core/register/pending.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useAccounts } from '../../hooks/useCoreState.js';
 import { getAccountName } from '../../utils/formatText.js';
@@ -55,7 +56,6 @@ export function SummaryCard({ account, onDeleted, onCombined }) {
   const showDialog = useDialog();
   const showToast = useToast();
   const name = getAccountName(t, account);
-  const isPending = account.status === 'pending';
 
   const [deleteAccount] = useAction(async () => {
     const isConfirmed = await showDialog({
@@ -77,9 +77,9 @@ export function SummaryCard({ account, onDeleted, onCombined }) {
           <Text variant="title" role="heading">
             {name}
           </Text>
-          {(isPending || Boolean(account.group)) && (
+          {(isPending(account) || Boolean(account.group)) && (
             <Inline wraps>
-              {isPending && (
+              {isPending(account) && (
                 <Badge icon="time-outline" tone="caution" label={t('accounts.pending')} />
               )}
               {Boolean(account.group) && (
@@ -95,7 +95,7 @@ export function SummaryCard({ account, onDeleted, onCombined }) {
           label={t('common.edit')}
           onPress={() => router.navigate(getEditRoute({ accountId: account.id }))}
         />
-        {isCodeOnly(account) && !isPending && (
+        {isCodeOnly(account) && !isPending(account) && (
           <CombineChip account={account} onCombined={onCombined} />
         )}
         <ActionChip

@@ -13,6 +13,7 @@ import { OtpCode } from '../../components/OtpCode.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACE } from '../../constants/theme.js';
+import { isPending } from '../../core/register/pending.js';
 import { getAccountDetails, getAccountName, joinDetails } from '../../utils/formatText.js';
 import { getDetailRoute } from '../../utils/routes.js';
 
@@ -22,7 +23,7 @@ export const AccountRow = memo(function AccountRow({ account, isCodeVisible }) {
   const { t } = useTranslation();
   const name = getAccountName(t, account);
   const details = getAccountDetails(account);
-  const pendingLabel = account.status === 'pending' && t('accounts.pending');
+  const pendingLabel = isPending(account) && t('accounts.pending');
   const favouriteLabel = account.favourite && t('accounts.favourite');
 
   return (

@@ -6,6 +6,7 @@ import { ChoiceList } from '../../components/ChoiceList.js';
 import { Notice } from '../../components/Notice.js';
 import { Section } from '../../components/Section.js';
 import { getEndpointChange } from '../../core/hosts/targetUrl.js';
+import { isPending } from '../../core/register/pending.js';
 import { formatTimeAgo } from '../../utils/formatDate.js';
 import { getAccountName, joinDetails } from '../../utils/formatText.js';
 import { useLastUses } from './useLastUses.js';
@@ -29,7 +30,7 @@ export function AccountChoice({ target, matches, account, onSelect }) {
       value: match.id,
       leading: <Avatar name={name} />,
       label: match.login || name,
-      description: `${joinDetails(name, match.status === 'pending' && t('accounts.pending'))}\n${usage}`,
+      description: `${joinDetails(name, isPending(match) && t('accounts.pending'))}\n${usage}`,
     };
   });
 

@@ -2,6 +2,7 @@
 import { gcm } from '@noble/ciphers/aes.js';
 
 import { AppError } from '../../errors.js';
+import { parseJsonBytes } from '../../json.js';
 
 /** Returns the plaintext, or null when `ciphertext` (tag last) is not authentic under `key`. */
 export function decryptGcm(key, iv, ciphertext) {
@@ -15,5 +16,5 @@ export function decryptGcm(key, iv, ciphertext) {
 /** `plaintext` is the bytes of a JSON text, or null after a failed authentication. */
 export function parseDecryptedJson(plaintext) {
   if (plaintext === null) throw new AppError('wrongPassphrase');
-  return JSON.parse(new TextDecoder().decode(plaintext));
+  return parseJsonBytes(plaintext);
 }
